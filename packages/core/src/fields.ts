@@ -1,0 +1,84 @@
+// The yup fields that forms, routes and commands build their schemas from.
+import * as yup from "yup";
+import { isDay } from "./days.ts";
+import { isTime } from "./times.ts";
+
+const MAX_EMAIL_LENGTH = 254;
+
+// Postgres cannot store NUL or half of a surrogate pair, and nobody types them.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+function string(label: string): yup.StringSchema {
+  return yup.string().label(label).typeError(`${label} must be text.`).trim();
+}
+
+/** Trimmed text. Chain `.required()` or `.default("")`. */
+export function text(label: string, maxLength: number): yup.StringSchema {
+  return string(label)
+    .max(maxLength, `${label} can have up to ${maxLength} characters.`)
+    .test("storable", `${label} has a character that cannot be saved.`, (value) => {
+      return !value || !UNSTORABLE.test(value);
+    });
+}
+
+/** Trimmed and lower-cased here, and nowhere else. */
+export function email(): yup.StringSchema {
+  const message = "Enter a valid email address.";
+  return text("Email", MAX_EMAIL_LENGTH)
+    .lowercase()
+    .email(message)
+    .matches(/@.+\./, { message, excludeEmptyString: true });
+}
+
+export function id(label: string): yup.StringSchema {
+  return string(label)
+    .lowercase()
+    .matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, `${label} must be a UUID.`);
+}
+
+export function day(label = "Date"): yup.StringSchema {
+  return string(label).test("day", `${label} must be a date such as 2027-03-31.`, (value) => {
+    return value == null || isDay(value);
+  });
+}
+
+export function time(label: string): yup.StringSchema {
+  return string(label).test("time", `${label} must be a time such as 07:30.`, (value) => {
+    return value == null || isTime(value);
+  });
+}
+
+export function choice<Value extends string>(
+  label: string,
+  values: readonly Value[],
+): yup.StringSchema<Value | undefined> {
+  return string(label).oneOf(values, `${label} must be one of: ${values.join(", ")}.`);
+}
+
+export function decimal(label: string, min: number, max: number): yup.NumberSchema {
+  const range = `${label} must be between ${min} and ${max}.`;
+  return yup
+    .number()
+    .label(label)
+    .typeError(`${label} must be a number.`)
+    .min(min, range)
+    .max(max, range);
+}
+
+export function whole(label: string, min: number, max: number): yup.NumberSchema {
+  return decimal(label, min, max).integer(`${label} must be a whole number.`);
+}
+
+export function flag(label: string): yup.BooleanSchema {
+  return yup.boolean().label(label).typeError(`${label} must be true or false.`);
+}
+
+// yup's own messages read like a stack trace, and its type error repeats the input.
+yup.setLocale({
+  mixed: {
+    required: "${path} is required.",
+    defined: "${path} is required.",
+    notNull: "${path} cannot be empty.",
+    notType: ({ path, type }) => `${path} must be of type ${type}.`,
+  },
+});

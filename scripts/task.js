@@ -1,0 +1,46 @@
+// What each npm script does. All pass through the launcher, so they work on a fresh machine.
+import { installDependencies, run } from "../bin/launcher/checkout.js";
+import { launch } from "../bin/launcher/node.js";
+
+/** @type {Record<string, (args: string[]) => unknown>} */
+const tasks = {
+  format: (args) => run("oxfmt", args),
+  lint: (args) => {
+    run("oxfmt", ["--check", ...args]);
+    run("oxlint", ["--type-aware", "--deny-warnings", ...args]);
+  },
+  types: () => {
+    run("tsc", ["-p", "tsconfig.json"]);
+    run("tsc", ["-p", "apps/mobile/tsconfig.json"]);
+  },
+  "build:web": async () => (await import("../bin/launcher/web-build.js")).buildWebApp(),
+  "test:unit": (args) => run("vitest", ["run", ...args]),
+  "test:native": (args) => run("jest", args, { cwd: "apps/mobile" }),
+  "test:acceptance": async (args) => {
+    await perform("build:web");
+    const { ensureChromium } = await import("./chromium.js");
+    run("playwright", ["test", ...args], { env: { CHROMIUM: ensureChromium() } });
+  },
+  test: async () => {
+    for (const name of ["lint", "types", "test:unit", "test:native", "test:acceptance"]) {
+      await perform(name);
+    }
+  },
+  bench: (args) => run("node", ["bench/main.ts", ...args]),
+};
+
+/**
+ * @param {string} name
+ * @param {string[]} args
+ */
+async function perform(name, args = []) {
+  const task = tasks[name];
+  if (!task) throw new Error(`There is no task named "${name}".`);
+  await task(args);
+}
+
+await launch(async () => {
+  installDependencies();
+  const [name = "", ...args] = process.argv.slice(2);
+  await perform(name, args);
+});
