@@ -1,0 +1,15 @@
+import type { Hint } from "./store.ts";
+
+const HINT_SIZES = { small: 0.1, medium: 0.2, large: 0.35 };
+
+/** Several people often report the same cause, so hints add up only this far. */
+const HINT_CAP = 0.5;
+
+/** What a day's hints multiply its demand by. */
+export function hintFactor(hints: readonly Hint[] = []): number {
+  let change = 0;
+  for (const { direction, size } of hints) {
+    change += direction === "busier" ? HINT_SIZES[size] : -HINT_SIZES[size];
+  }
+  return 1 + Math.min(Math.max(change, -HINT_CAP), HINT_CAP);
+}

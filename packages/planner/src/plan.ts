@@ -1,0 +1,67 @@
+import { addDays, type Day, type DayRange, daysBetween } from "@daybake/core/days";
+import { likelyRange } from "./demand.ts";
+import { type Forecast, Forecaster } from "./forecaster.ts";
+import { chooseQuantity } from "./quantity.ts";
+import { type Reason, reasonsFor } from "./reasons.ts";
+import { openShareOn, type Store, type Terms } from "./store.ts";
+
+export interface DayPlan {
+  day: Day;
+  /** One for each of the store's items, in their order. */
+  items: ItemPlan[];
+}
+
+export interface ItemPlan {
+  id: string;
+  /** False on a closed day and when the item is off the menu; every figure is then 0. */
+  offered: boolean;
+  /** Whole units to make for walk-in customers. */
+  quantity: number;
+  /** Mean demand, not rounded. */
+  expected: number;
+  /** Demand falls from `low` to `high` on four days in five. */
+  low: number;
+  high: number;
+  reasons: Reason[];
+}
+
+/**
+ * Plans each day of a range from the sales before its first day; later sales are ignored. The
+ * cost is one pass over the history, so ask for a sheet and its drafts in one call.
+ */
+export function planDays(store: Store, { from, to }: DayRange): DayPlan[] {
+  const first = daysBetween(store.firstDay, from);
+  const forecaster = new Forecaster(store);
+  for (let day = 0; day < first; day++) forecaster.learn(day);
+
+  const stock = store.items.map((item) => item.terms.carriedIn ?? 0);
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, ahead) => {
+    const forecasts = forecaster.forecast(first + ahead);
+    const closed = openShareOn(store, first + ahead) === 0;
+    const items = store.items.map(({ id, terms }, index) => {
+      const forecast = forecasts[index];
+      if (!forecast) return nothingToMake(id, closed ? "closed" : "not-offered");
+      const carriedIn = stock[index]!;
+      stock[index] = 0;
+      return planItem(id, forecast, { ...terms, carriedIn });
+    });
+    return { day: addDays(from, ahead), items };
+  });
+}
+
+function planItem(id: string, { demand, causes }: Forecast, terms: Terms): ItemPlan {
+  const quantity = chooseQuantity(demand, terms);
+  return {
+    id,
+    offered: true,
+    quantity: quantity.toMake,
+    expected: demand.mean,
+    ...likelyRange(demand),
+    reasons: reasonsFor(demand.mean, causes, quantity),
+  };
+}
+
+function nothingToMake(id: string, kind: "closed" | "not-offered"): ItemPlan {
+  const reasons = [{ kind, amount: 0 }];
+  return { id, offered: false, quantity: 0, expected: 0, low: 0, high: 0, reasons };
+}
