@@ -1,6 +1,7 @@
 // The yup fields that forms, routes and commands build their schemas from.
 import * as yup from "yup";
 import { isDay } from "./days.ts";
+import { Refusal } from "./refusal.ts";
 import { isTime } from "./times.ts";
 
 const MAX_EMAIL_LENGTH = 254;
@@ -8,8 +9,15 @@ const MAX_EMAIL_LENGTH = 254;
 // Postgres cannot store NUL or half of a surrogate pair, and nobody types them.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
+// yup's own `trim` and `lowercase` throw on a value that is not a string.
+function ifString(change: (value: string) => string): (value: unknown) => unknown {
+  return (value) => (typeof value === "string" ? change(value) : value);
+}
+const trimmed = ifString((value) => value.trim());
+const lowerCased = ifString((value) => value.toLowerCase());
+
 function string(label: string): yup.StringSchema {
-  return yup.string().label(label).typeError(`${label} must be text.`).trim();
+  return yup.string().label(label).typeError(`${label} must be text.`).transform(trimmed);
 }
 
 /** Trimmed text. Chain `.required()` or `.default("")`. */
@@ -25,14 +33,14 @@ export function text(label: string, maxLength: number): yup.StringSchema {
 export function email(): yup.StringSchema {
   const message = "Enter a valid email address.";
   return text("Email", MAX_EMAIL_LENGTH)
-    .lowercase()
+    .transform(lowerCased)
     .email(message)
     .matches(/@.+\./, { message, excludeEmptyString: true });
 }
 
 export function id(label: string): yup.StringSchema {
   return string(label)
-    .lowercase()
+    .transform(lowerCased)
     .matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, `${label} must be a UUID.`);
 }
 
@@ -71,6 +79,19 @@ export function whole(label: string, min: number, max: number): yup.NumberSchema
 
 export function flag(label: string): yup.BooleanSchema {
   return yup.boolean().label(label).typeError(`${label} must be true or false.`);
+}
+
+/** The value as the schema casts it, or a refusal that names the first thing wrong with it. */
+export function parse<Schema extends yup.AnyObjectSchema>(
+  schema: Schema,
+  value: unknown,
+): yup.InferType<Schema> {
+  try {
+    return schema.validateSync(value, { stripUnknown: true });
+  } catch (error) {
+    if (!yup.ValidationError.isError(error)) throw error;
+    throw new Refusal("invalid", error.message, error.path || undefined);
+  }
 }
 
 // yup's own messages read like a stack trace, and its type error repeats the input.

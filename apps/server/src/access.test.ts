@@ -1,0 +1,80 @@
+import { randomUUID } from "node:crypto";
+import { expect, test } from "vitest";
+import { api } from "./api.ts";
+import { setup } from "./testing/setup.ts";
+
+// Who may call each route. A route that is missing here fails the test.
+const ACCESS = {
+  "GET /health": "anyone",
+  "POST /auth/request-code": "anyone",
+  "POST /auth/verify": "anyone",
+  "POST /auth/sign-out": "user",
+  "GET /me": "user",
+  "PATCH /me/prefs": "user",
+};
+
+const IN = "admitted";
+const OUT = "unauthenticated";
+const HIDDEN = "hidden";
+const CALLERS = [
+  "nobody",
+  "crew",
+  "removed manager",
+  "other owner",
+  "tablet",
+  "Basic owner",
+  "manager",
+  "owner",
+];
+
+// oxfmt-ignore
+const OUTCOMES = {
+  //       nobody crew    removed other   tablet  Basic   manager owner
+  anyone: [IN,    IN,     IN,     IN,     IN,     IN,     IN,     IN],
+  user:   [OUT,   IN,     IN,     IN,     "role", IN,     IN,     IN],
+  member: [OUT,   "role", HIDDEN, HIDDEN, "role", IN,     IN,     IN],
+  plus:   [OUT,   "role", HIDDEN, HIDDEN, "role", "plan", IN,     IN],
+  owner:  [OUT,   "role", HIDDEN, HIDDEN, "role", IN,     "role", IN],
+  tablet: [OUT,   "role", "role", "role", IN,     "role", "role", "role"],
+  till:   [OUT,   "role", "role", "role", "role", "role", "role", "role"],
+};
+
+function outcomeOf({ status, body }) {
+  if (status >= 500) return `status ${status}`;
+  if (body?.error === "Store not found.") return HIDDEN;
+  return [OUT, "role", "plan"].includes(body?.code) ? body.code : IN;
+}
+
+test("every route has an entry", () => {
+  const routes = new Set(api.routes.map(({ method, path }) => `${method} ${path}`));
+  expect(routes).toEqual(new Set(Object.keys(ACCESS)));
+});
+
+test("every route admits exactly whom it should", async () => {
+  const { make, request } = await setup();
+  const store = await make.store();
+  const basic = await make.store({ plan: "basic" });
+  const callers = async () => [
+    [store, {}],
+    [store, await make.member(store, "crew")],
+    [store, await make.member(store, "manager", { status: "removed" })],
+    [store, await make.member(basic, "owner")],
+    [store, await make.tablet(store)],
+    [basic, await make.member(basic, "owner")],
+    [store, await make.member(store, "manager")],
+    [store, await make.member(store, "owner")],
+  ];
+
+  let people = await callers();
+  for (const [route, rule] of Object.entries(ACCESS)) {
+    const [method, pattern] = route.split(" ");
+    for (const [index, [{ id: storeId }, { token }]] of people.entries()) {
+      const path = pattern.replace(":storeId", storeId).replaceAll(/:[^/]+/g, randomUUID());
+      const body = method === "GET" ? undefined : { storeId };
+      const answer = await request(method, `${path}?storeId=${storeId}`, token, body);
+      expect.soft(outcomeOf(answer), `${route} as ${CALLERS[index]}`).toBe(OUTCOMES[rule][index]);
+    }
+    // Such a route may have ended their sessions.
+    if (rule === "user" && method !== "GET") people = await callers();
+  }
+});

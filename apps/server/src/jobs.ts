@@ -1,0 +1,6 @@
+import { refreshJob, refreshLeftBehind } from "./features/changes/refresh.ts";
+import { mailCode } from "./features/sign-in/request-code.ts";
+import type { Job } from "./platform/jobs.ts";
+import { deliverMail } from "./platform/mail/outbox.ts";
+
+export const JOBS: Job[] = [deliverMail, mailCode, refreshJob, refreshLeftBehind];

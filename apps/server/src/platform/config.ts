@@ -1,0 +1,43 @@
+import { resolve } from "node:path";
+import { choice, email, parse, text, whole } from "@daybake/core/fields";
+import * as yup from "yup";
+
+const MAX_SETTING_LENGTH = 2000;
+
+function setting(name: string): yup.StringSchema {
+  return text(name, MAX_SETTING_LENGTH);
+}
+
+function address(name: string, ...schemes: string[]): yup.StringSchema {
+  const message = `${name} must be an address that starts with ${schemes[0]}://.`;
+  return setting(name).test("address", message, (value) => {
+    return value === undefined || schemes.includes(URL.parse(value)?.protocol.slice(0, -1) ?? "");
+  });
+}
+
+const settings = yup.object({
+  DAYBAKE_DATA: setting("DAYBAKE_DATA").default("daybake-data"),
+  DATABASE_URL: setting("DATABASE_URL").matches(
+    /^postgres(ql)?:\/\//,
+    "DATABASE_URL must start with postgres://.",
+  ),
+  HOST: setting("HOST").default("127.0.0.1"),
+  PORT: whole("PORT", 0, 65535).default(4000),
+  PUBLIC_URL: address("PUBLIC_URL", "https", "http"),
+  TRUSTED_PROXIES: whole("TRUSTED_PROXIES", 0, 10).default(0),
+  LOG_LEVEL: choice("LOG_LEVEL", ["debug", "info", "warn", "error"]).default("info"),
+  SMTP_URL: address("SMTP_URL", "smtp", "smtps"),
+  MAIL_FROM: setting("MAIL_FROM").when("SMTP_URL", ([url], from) => {
+    return url ? from.required("MAIL_FROM is required with SMTP_URL.") : from;
+  }),
+  OPERATOR_EMAIL: email().label("OPERATOR_EMAIL"),
+});
+
+export type Config = yup.InferType<typeof settings>;
+
+/** An empty variable counts as unset. */
+export function readConfig(env: Record<string, string | undefined>): Config {
+  const given = Object.keys(settings.fields).map((name) => [name, env[name] || undefined]);
+  const config = parse(settings, Object.fromEntries(given));
+  return { ...config, DAYBAKE_DATA: resolve(config.DAYBAKE_DATA) };
+}

@@ -1,0 +1,23 @@
+export default `
+create table tablets (
+  id uuid primary key default gen_random_uuid(),
+  store_id uuid not null references stores on delete cascade,
+  name text not null,
+  paired_at timestamptz not null,
+  revoked_at timestamptz
+);
+create index on tablets (store_id);
+
+create table kitchen_days (
+  store_id uuid not null references stores on delete cascade,
+  date date not null,
+  product_id uuid not null references products on delete cascade,
+  made integer check (made >= 0),
+  extra_made integer not null default 0 check (extra_made >= 0),
+  sold_out_at timestamptz,
+  discarded integer check (discarded >= 0),
+  kept integer check (kept >= 0),
+  primary key (store_id, date, product_id),
+  check ((discarded is null) = (kept is null))
+);
+`;

@@ -1,0 +1,23 @@
+import type { CalendarTables } from "./tables/calendar.ts";
+import type { FigureTables } from "./tables/figures.ts";
+import type { KitchenTables } from "./tables/kitchen.ts";
+import type { MailTables } from "./tables/mail.ts";
+import type { MenuTables } from "./tables/menu.ts";
+import type { PeopleTables } from "./tables/people.ts";
+import type { PhotoTables } from "./tables/photos.ts";
+import type { SalesTables } from "./tables/sales.ts";
+import type { SheetTables } from "./tables/sheets.ts";
+import type { StoreTables } from "./tables/stores.ts";
+
+export interface Schema
+  extends
+    StoreTables,
+    PeopleTables,
+    MailTables,
+    MenuTables,
+    SalesTables,
+    CalendarTables,
+    SheetTables,
+    KitchenTables,
+    FigureTables,
+    PhotoTables {}
