@@ -6,7 +6,6 @@ import { answerError } from "./platform/http/errors.ts";
 import { assertGated } from "./platform/http/gate.ts";
 import { type BaseEnv, router } from "./platform/http/router.ts";
 import { securityHeaders } from "./platform/http/security-headers.ts";
-import { webApp } from "./platform/http/web-app.ts";
 import type { Services } from "./platform/services.ts";
 
 export function createApp(services: Services): Hono<BaseEnv> {
@@ -22,7 +21,6 @@ export function createApp(services: Services): Hono<BaseEnv> {
       services.log.debug(request, "Request");
     })
     .route("/", api)
-    .route("/", webApp())
     .onError(answerError)
     .notFound((c) => answerError(new Refusal("not_found", "There is no such address."), c));
 }
