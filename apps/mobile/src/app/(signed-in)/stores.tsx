@@ -1,0 +1,1 @@
+export { SwitchStoreScreen as default } from "@/features/stores/store-picker";

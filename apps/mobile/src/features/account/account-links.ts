@@ -1,0 +1,16 @@
+import type { RowProps } from "@/ui/row";
+
+export interface AccountLink extends Pick<RowProps, "title" | "detail" | "icon" | "href" | "tone"> {
+  /** Shown only to a user who has more than one store. */
+  severalStores?: boolean;
+}
+
+/** The screens that Account leads to. A section without rows is left out. */
+export const ACCOUNT_LINKS: Record<"baking" | "store" | "help", AccountLink[]> = {
+  // The menu, sales, orders and planning.
+  baking: [],
+  // Hours, events, staff, tablets and photos.
+  store: [],
+  // Support and deleting the account.
+  help: [],
+};

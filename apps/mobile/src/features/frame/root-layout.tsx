@@ -1,0 +1,38 @@
+import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect } from "react";
+import { watchNetwork } from "@/platform/network";
+import { restoreSession, useSession } from "@/platform/session";
+import { ConfirmHost } from "@/ui/confirm";
+import { useFontsReady } from "@/ui/fonts";
+import { useColors } from "@/ui/theme";
+import { ToastHost } from "@/ui/toast";
+
+export function RootLayout(): ReactNode {
+  const { paper } = useColors();
+  const session = useSession();
+  const fontsReady = useFontsReady();
+  useEffect(watchNetwork, []);
+  useEffect(() => void restoreSession(), []);
+
+  if (session === undefined || !fontsReady) return null;
+  return (
+    <ThemeProvider
+      value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paper } }}
+    >
+      <StatusBar style="auto" />
+      {/* Whole groups are guarded, since a guard on a mistyped screen name lets everyone in. */}
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={session !== null} redirectTo="/sign-in">
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={session === null} redirectTo="/">
+          <Stack.Screen name="(signed-out)" />
+        </Stack.Protected>
+        <Stack.Screen name="kitchen" />
+      </Stack>
+      <ConfirmHost />
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StoreGate } from "@/features/stores/store-gate";
+import { CachedQueries } from "@/platform/query-cache";
+import { USER_CACHE } from "@/platform/session";
+import { useIsLaptop } from "@/ui/theme";
+import { PlainStack } from "./plain-stack";
+import { Sidebar } from "./sidebar";
+
+export function SignedInLayout(): ReactNode {
+  const isLaptop = useIsLaptop();
+  return (
+    <CachedQueries name={USER_CACHE}>
+      <StoreGate>
+        <View style={{ flex: 1, flexDirection: "row" }}>
+          {isLaptop && <Sidebar />}
+          <View style={{ flex: 1 }}>
+            <PlainStack />
+          </View>
+        </View>
+      </StoreGate>
+    </CachedQueries>
+  );
+}
