@@ -1,6 +1,10 @@
 import { parse } from "@daybake/core/fields";
+import { Refusal } from "@daybake/core/refusal";
 import type { Command } from "commander";
+import { addOwner } from "../features/staff/add-owner.ts";
 import { createStore, newStoreSchema } from "../features/stores/create-store.ts";
+import { requireStore } from "../features/stores/find-store.ts";
+import { changePlan, eraseStore, listStores } from "../features/stores/store-life.ts";
 import { printJson, type Terminal } from "./terminal.ts";
 
 export function register(program: Command, terminal: Terminal): void {
@@ -28,4 +32,58 @@ export function register(program: Command, terminal: Terminal): void {
         else terminal.out(`${id}\n`);
       });
     });
+
+  store
+    .command("list")
+    .description("list the stores and their owners")
+    .option("--json", "print JSON")
+    .action((options: { json?: boolean }) =>
+      terminal.withServices(async (services) => {
+        const stores = await listStores(services);
+        if (options.json) return printJson(terminal, { stores });
+        for (const { id, plan, name, owners } of stores) {
+          terminal.out(`${id}  ${plan.padEnd(5)}  ${name} (${owners.join(", ")})\n`);
+        }
+      }),
+    );
+
+  store
+    .command("plan <store> <plan>")
+    .description("change a store's plan to basic or plus")
+    .action((id: string, typed: string) => {
+      const { plan } = parse(newStoreSchema.pick(["plan"]), { plan: typed });
+      return terminal.withServices(async (services) => {
+        await changePlan(services, await requireStore(services, id), plan);
+        terminal.out(`The plan is now ${plan}.\n`);
+      });
+    });
+
+  store
+    .command("add-owner <store> <email>")
+    .description("make someone an owner of a store")
+    .option("--name <name>", "the owner's name")
+    .action((id: string, typed: string, options: { name?: string }) => {
+      const schema = newStoreSchema.pick(["owner", "ownerName"]);
+      const { owner, ownerName } = parse(schema, { owner: typed, ownerName: options.name });
+      return terminal.withServices(async (services) => {
+        const found = await requireStore(services, id);
+        await addOwner(services, found.id, { email: owner, name: ownerName });
+        terminal.out(`${owner} is an owner of ${found.name}.\n`);
+      });
+    });
+
+  store
+    .command("erase <store>")
+    .description("erase a store with all its data, for good")
+    .option("--confirm <name>", "the store's name, to show that you mean this one")
+    .action((id: string, options: { confirm?: string }) =>
+      terminal.withServices(async (services) => {
+        const found = await requireStore(services, id);
+        if (options.confirm !== found.name) {
+          throw new Refusal("invalid", `This erases "${found.name}" for good. Repeat its name with --confirm.`);
+        }
+        await eraseStore(services, found);
+        terminal.out(`Erased ${found.name}.\n`);
+      }),
+    );
 }

@@ -19,10 +19,13 @@ export interface Terminal {
   withServices: (work: (services: Services) => Promise<void>) => Promise<void>;
 }
 
+// Results hold text that users typed, which must not steer the operator's terminal.
+const CONTROL_CHARACTERS = /(?![\n\t]|\r\n)\p{Control}/gu;
+
 export function localTerminal(args: string[]): Terminal {
   const terminal: Terminal = {
     cwd: process.cwd(),
-    out: (text) => void process.stdout.write(text),
+    out: (text) => void process.stdout.write(text.replaceAll(CONTROL_CHARACTERS, "")),
     err: (text) => void process.stderr.write(text),
     async withServices(work) {
       const config = readConfig(process.env);

@@ -5,7 +5,7 @@ import { isZone } from "@daybake/core/zones";
 import * as yup from "yup";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import { atomically, type Services } from "../../platform/services.ts";
-import { userWithEmail } from "../sign-in/users.ts";
+import { addOwner } from "../staff/add-owner.ts";
 
 export const newStoreSchema = yup.object({
   name: text("The name", 100).required(),
@@ -32,24 +32,13 @@ export async function createStore(
   { owner, ownerName, ...details }: NewStore,
 ): Promise<Store> {
   await assertKnownPlace(details);
-  return atomically(services, async ({ db, clock }) => {
-    const createdAt = clock.now();
-    const store = await db
+  return atomically(services, async (inside) => {
+    const store = await inside.db
       .insertInto("stores")
-      .values({ ...details, createdAt })
+      .values({ ...details, createdAt: inside.clock.now() })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await db
-      .insertInto("staffMembers")
-      .values({
-        storeId: store.id,
-        name: ownerName || owner.slice(0, owner.indexOf("@")),
-        email: owner,
-        role: "owner",
-        authUserId: userWithEmail(db, owner),
-        createdAt,
-      })
-      .execute();
+    await addOwner(inside, store.id, { email: owner, name: ownerName });
     return store;
   });
 }

@@ -22,7 +22,7 @@ create table staff_members (
   status text not null default 'active' check (status in ('active', 'removed')),
   auth_user_id uuid,
   created_at timestamptz not null,
-  unique (email, store_id),
+  constraint one_email_a_store unique (email, store_id),
   foreign key (auth_user_id, email) references users (id, email),
   check (email is not null or (auth_user_id is null and (role = 'crew' or status = 'removed')))
 );
@@ -67,7 +67,6 @@ create table support_messages (
   body text not null,
   receipt_no text not null unique,
   sent_at timestamptz not null,
-  warned_at timestamptz,
   reply text,
   replied_at timestamptz,
   check ((reply is null) = (replied_at is null))

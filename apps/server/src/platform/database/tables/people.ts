@@ -38,7 +38,6 @@ export interface PeopleTables {
     body: string;
     receiptNo: string;
     sentAt: Date;
-    warnedAt: Date | null;
     reply: string | null;
     repliedAt: Date | null;
   };
