@@ -11,6 +11,19 @@ const ACCESS = {
   "POST /auth/sign-out": "user",
   "GET /me": "user",
   "PATCH /me/prefs": "user",
+  "GET /account/delete": "user",
+  "POST /account/delete": "user",
+  "GET /support": "user",
+  "POST /support": "user",
+  "POST /staff": "member",
+  "GET /stores/:storeId/staff": "member",
+  "PUT /stores/:storeId/staff/:staffId": "member",
+  "DELETE /stores/:storeId/staff/:staffId": "member",
+  "POST /photos": "plus",
+  "GET /stores/:storeId/photos": "plus",
+  "GET /stores/:storeId/photos/:photoId": "plus",
+  "GET /stores/:storeId/photos/:photoId/:size": "plus",
+  "DELETE /stores/:storeId/photos/:photoId": "plus",
 };
 
 const IN = "admitted";

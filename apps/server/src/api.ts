@@ -1,12 +1,18 @@
 import { accountRoutes } from "./features/account/routes.ts";
 import { signInRoutes } from "./features/sign-in/routes.ts";
+import { photoRoutes } from "./features/photos/routes.ts";
+import { staffRoutes } from "./features/staff/routes.ts";
+import { supportRoutes } from "./features/support/routes.ts";
 import { healthRoutes } from "./platform/http/health.ts";
 import { router } from "./platform/http/router.ts";
 
 export const api = router()
   .route("/", healthRoutes)
   .route("/", signInRoutes)
-  .route("/", accountRoutes);
+  .route("/", accountRoutes)
+  .route("/", staffRoutes)
+  .route("/", supportRoutes)
+  .route("/", photoRoutes);
 
 /** All that the app takes from the server. */
 export type Api = typeof api;

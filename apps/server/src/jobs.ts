@@ -1,6 +1,13 @@
 import { refreshJob, refreshLeftBehind } from "./features/changes/refresh.ts";
 import { mailCode } from "./features/sign-in/request-code.ts";
+import { warnOfSupportDeadlines } from "./features/support/operator.ts";
 import type { Job } from "./platform/jobs.ts";
 import { deliverMail } from "./platform/mail/outbox.ts";
 
-export const JOBS: Job[] = [deliverMail, mailCode, refreshJob, refreshLeftBehind];
+export const JOBS: Job[] = [
+  deliverMail,
+  mailCode,
+  warnOfSupportDeadlines,
+  refreshJob,
+  refreshLeftBehind,
+];

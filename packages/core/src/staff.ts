@@ -11,7 +11,9 @@ export const staffSchema = yup.object({
     .nullable()
     .transform((value: unknown) => (value === "" ? null : value))
     .when("role", ([role], field) => {
-      return role === "crew" ? field : field.required("Owners and managers need an email to sign in.");
+      return role === "crew"
+        ? field
+        : field.required("Owners and managers need an email to sign in.");
     }),
   role: choice("Role", ROLES).required(),
 });
@@ -50,7 +52,12 @@ export function refuseTouching(actor: Actor, person: StaffEntry): Refusal | unde
   return new Refusal("role", "Only an owner can edit or remove an owner.");
 }
 
-export function refuseEdit(actor: Actor, person: StaffEntry, details: StaffDetails, staff: readonly StaffEntry[]): Refusal | undefined {
+export function refuseEdit(
+  actor: Actor,
+  person: StaffEntry,
+  details: StaffDetails,
+  staff: readonly StaffEntry[],
+): Refusal | undefined {
   const refusal = refuseTouching(actor, person) ?? refuseGrant(actor, details.role);
   if (refusal || !isLastOwner(person, staff)) return refusal;
   const message = "This is the store's only owner. Make someone else an owner first.";

@@ -80,7 +80,10 @@ export function register(program: Command, terminal: Terminal): void {
       terminal.withServices(async (services) => {
         const found = await requireStore(services, id);
         if (options.confirm !== found.name) {
-          throw new Refusal("invalid", `This erases "${found.name}" for good. Repeat its name with --confirm.`);
+          throw new Refusal(
+            "invalid",
+            `This erases "${found.name}" for good. Repeat its name with --confirm.`,
+          );
         }
         await eraseStore(services, found);
         terminal.out(`Erased ${found.name}.\n`);

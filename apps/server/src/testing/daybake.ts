@@ -102,7 +102,7 @@ export async function openTestDaybake({ now = TEST_NOW, env, working = false }: 
     /** Runs the waiting jobs and those that they cause. A job's error is thrown. */
     runJobs: () => runJobs(services),
     /** Runs every scheduled job once, at the clock's time, and all that follows from it. */
-    async tick() {
+    tick: async () => {
       for (const job of JOBS) if (job.schedule) await enqueue(services, job, {});
       await runJobs(services);
     },

@@ -9,7 +9,9 @@ export async function dumpTables(outer: Database): Promise<Record<string, string
     where schemaname = 'public' and tablename not like 'kysely%'`.execute(db);
   const dump: Record<string, string[]> = {};
   for (const { name } of tables.rows) {
-    const { rows } = await sql<{ row: string }>`select to_jsonb(t)::text as row from ${sql.id(name)} t`.execute(db);
+    const { rows } = await sql<{
+      row: string;
+    }>`select to_jsonb(t)::text as row from ${sql.id(name)} t`.execute(db);
     if (rows.length > 0) dump[name] = rows.map(({ row }) => row).toSorted();
   }
   return dump;

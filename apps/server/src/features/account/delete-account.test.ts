@@ -14,14 +14,19 @@ test("a sole owner is told which stores block the deletion", async () => {
 });
 
 test("deletion leaves no trace of the person, and keeps what they recorded", async () => {
-  const { make, request, db, clock, runJobs } = await setup({ env: { OPERATOR_EMAIL: "ops@example.com" } });
+  const { make, request, db, clock, runJobs } = await setup({
+    env: { OPERATOR_EMAIL: "ops@example.com" },
+  });
   const store = await make.store();
   const leaver = await make.member(store, "owner", { name: "Leaver", email: "leaver@example.com" });
   const { id: userId } = (await request("GET", "/me", leaver.token)).body;
   await request("POST", "/support", leaver.token, { body: "Leaver's question" });
   await request("POST", "/auth/request-code", undefined, { email: leaver.email });
   const note = { storeId: store.id, date: "2027-03-01", text: "Oven repaired", author: "Leaver" };
-  await db.insertInto("dayNotes").values({ ...note, createdBy: userId, createdAt: clock.now() }).execute();
+  await db
+    .insertInto("dayNotes")
+    .values({ ...note, createdBy: userId, createdAt: clock.now() })
+    .execute();
 
   expect((await request("POST", "/account/delete", leaver.token)).status).toBe(200);
   await runJobs();
@@ -36,6 +41,8 @@ test("of two owners who delete their accounts at once, one stays", async () => {
   const { make, request } = await setup();
   const store = await make.store();
   const owners = [store.owner, await make.member(store, "owner")];
-  const answers = await Promise.all(owners.map(({ token }) => request("POST", "/account/delete", token)));
+  const answers = await Promise.all(
+    owners.map(({ token }) => request("POST", "/account/delete", token)),
+  );
   expect(answers.map(({ status }) => status).toSorted((a, b) => a - b)).toEqual([200, 409]);
 });

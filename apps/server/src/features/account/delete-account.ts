@@ -9,7 +9,10 @@ import { storesOf } from "../stores/user-stores.ts";
 const NAMELESS = "Former staff";
 
 /** The stores that would be left with no owner. Inside a transaction, the answer holds to its end. */
-export async function soleOwnerOf(services: Services, user: User): Promise<{ id: string; name: string }[]> {
+export async function soleOwnerOf(
+  services: Services,
+  user: User,
+): Promise<{ id: string; name: string }[]> {
   const stores = await storesOf(services, user.id);
   const blocking = [];
   // In one order for everyone, so that two deletions cannot wait for each other.
@@ -40,7 +43,11 @@ export function deleteAccount(outer: Services, user: User): Promise<void> {
       .set({ name: NAMELESS, email: null, authUserId: null, status: "removed" })
       .where("email", "=", user.email)
       .execute();
-    await db.updateTable("dayNotes").set({ author: NAMELESS }).where("createdBy", "=", user.id).execute();
+    await db
+      .updateTable("dayNotes")
+      .set({ author: NAMELESS })
+      .where("createdBy", "=", user.id)
+      .execute();
     await db.deleteFrom("outbox").where("recipient", "=", user.email).execute();
     await forgetAttempts(services, user.email);
     // Sessions, preferences and support messages go with it.

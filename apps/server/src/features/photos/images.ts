@@ -12,7 +12,9 @@ export async function develop(bytes: Uint8Array): Promise<Record<Size, Buffer>> 
   const { default: sharp } = await import("sharp");
   // Left alone, it would also parse SVG and a dozen other formats.
   sharp.block({ operation: ["VipsForeignLoad"] });
-  sharp.unblock({ operation: ["Jpeg", "Png", "Webp"].map((format) => `VipsForeignLoad${format}Buffer`) });
+  sharp.unblock({
+    operation: ["Jpeg", "Png", "Webp"].map((format) => `VipsForeignLoad${format}Buffer`),
+  });
 
   try {
     const full = await sharp(bytes, { autoOrient: true, limitInputPixels: MAX_MEGAPIXELS * 1e6 })
@@ -23,6 +25,9 @@ export async function develop(bytes: Uint8Array): Promise<Record<Size, Buffer>> 
     const thumbnail = await sharp(full).resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE).jpeg().toBuffer();
     return { full, thumbnail };
   } catch {
-    throw new Refusal("invalid", `A photo must be a whole JPEG, PNG or WebP of up to ${MAX_MEGAPIXELS} megapixels.`);
+    throw new Refusal(
+      "invalid",
+      `A photo must be a whole JPEG, PNG or WebP of up to ${MAX_MEGAPIXELS} megapixels.`,
+    );
   }
 }

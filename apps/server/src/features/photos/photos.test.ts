@@ -5,7 +5,8 @@ import sharp from "sharp";
 import { expect, test } from "vitest";
 import { setup } from "../../testing/setup.ts";
 
-const canvas = (width, height) => sharp({ create: { width, height, channels: 3, background: "tan" } });
+const canvas = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: "tan" } });
 const small = await canvas(40, 30).jpeg().toBuffer();
 
 async function album() {
@@ -13,16 +14,24 @@ async function album() {
   const store = await daybake.make.store();
   const { token } = store.owner;
   const upload = (bytes, details = {}) => {
-    const query = new URLSearchParams({ storeId: store.id, id: randomUUID(), type: "display", ...details });
+    const query = new URLSearchParams({
+      storeId: store.id,
+      id: randomUUID(),
+      type: "display",
+      ...details,
+    });
     return daybake.request("POST", `/photos?${query.toString()}`, token, bytes);
   };
-  const call = (method, path) => daybake.request(method, `/stores/${store.id}/photos${path}`, token);
+  const call = (method, path) =>
+    daybake.request(method, `/stores/${store.id}/photos${path}`, token);
   return { ...daybake, store, upload, call };
 }
 
 test("a photo is stored upright, at 2048 px, without its metadata", async () => {
   const { store, folder, upload, call } = await album();
-  const sideways = canvas(3000, 1500).withExif({ IFD0: { Artist: "Someone" } }).withMetadata({ orientation: 6 });
+  const sideways = canvas(3000, 1500)
+    .withExif({ IFD0: { Artist: "Someone" } })
+    .withMetadata({ orientation: 6 });
   const { body } = await upload(await sideways.jpeg().toBuffer(), { caption: "<b>8 & 9</b> 🥐" });
   expect(body).toMatchObject({ caption: "<b>8 & 9</b> 🥐", day: "2027-03-10", time: "09:00" });
 
@@ -56,19 +65,26 @@ test("another store cannot read or take over a photo by its id", async () => {
   const { id } = (await upload(small)).body;
   const other = await make.store();
   const read = await request("GET", `/stores/${other.id}/photos/${id}/full`, other.owner.token);
-  const write = await request("POST", `/photos?storeId=${other.id}&id=${id}&type=display`, other.owner.token, small);
+  const write = await request(
+    "POST",
+    `/photos?storeId=${other.id}&id=${id}&type=display`,
+    other.owner.token,
+    small,
+  );
   expect([read.status, write.status]).toEqual([404, 404]);
 });
 
 test("pages hold each photo of a type once, even where times are equal", async () => {
   const { upload, call } = await album();
   await upload(small, { type: "uniform" });
-  const ids = [];
+  const ids: string[] = [];
   for (let count = 0; count < 61; count++) ids.push((await upload(small)).body.id);
 
   const first = (await call("GET", "?type=display")).body;
   const second = (await call("GET", `?type=display&before=${first.next}`)).body;
-  expect([...first.photos, ...second.photos].map(({ id }) => id)).toEqual(ids.toSorted().toReversed());
+  expect([...first.photos, ...second.photos].map(({ id }) => id)).toEqual(
+    ids.toSorted().toReversed(),
+  );
   expect(second.next).toBeNull();
 });
 

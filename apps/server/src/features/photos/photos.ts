@@ -17,10 +17,16 @@ export interface Photo extends PhotoDetails, LocalMoment {
 }
 
 function photosOf({ db }: Services, store: Store) {
-  return db.selectFrom("photos").select(["id", "type", "caption", "takenAt"]).where("storeId", "=", store.id);
+  return db
+    .selectFrom("photos")
+    .select(["id", "type", "caption", "takenAt"])
+    .where("storeId", "=", store.id);
 }
 
-function shown(store: Store, { takenAt, ...photo }: PhotoDetails & { id: string; takenAt: Date }): Photo {
+function shown(
+  store: Store,
+  { takenAt, ...photo }: PhotoDetails & { id: string; takenAt: Date },
+): Photo {
   return { ...photo, ...localMoment(takenAt, store.timezone) };
 }
 
@@ -33,7 +39,9 @@ export async function listPhotos(
   const rows = await photosOf(services, store)
     .where("type", "=", type)
     .$if(before !== undefined, (query) =>
-      query.where(sql<boolean>`(taken_at, id) < (select taken_at, id from photos where id = ${before})`),
+      query.where(
+        sql<boolean>`(taken_at, id) < (select taken_at, id from photos where id = ${before})`,
+      ),
     )
     .orderBy("takenAt", "desc")
     .orderBy("id", "desc")
@@ -43,11 +51,18 @@ export async function listPhotos(
 }
 
 export async function findPhoto(services: Services, store: Store, id: string): Promise<Photo> {
-  const row = await photosOf(services, store).where("id", "=", id).executeTakeFirstOrThrow(notFound("Photo"));
+  const row = await photosOf(services, store)
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(notFound("Photo"));
   return shown(store, row);
 }
 
-export async function readImage(services: Services, store: Store, id: string, size: Size): Promise<Uint8Array<ArrayBuffer>> {
+export async function readImage(
+  services: Services,
+  store: Store,
+  id: string,
+  size: Size,
+): Promise<Uint8Array<ArrayBuffer>> {
   await findPhoto(services, store, id);
   return readFile(fullPath(services.config, size, store.id, id));
 }
@@ -82,6 +97,7 @@ export function deletePhoto(outer: Services, store: Store, id: string): Promise<
   return atomically(outer, async (services) => {
     await findPhoto(services, store, id);
     await services.db.deleteFrom("photos").where("id", "=", id).execute();
-    for (const size of SIZES) await rm(fullPath(services.config, size, store.id, id), { force: true });
+    for (const size of SIZES)
+      await rm(fullPath(services.config, size, store.id, id), { force: true });
   });
 }

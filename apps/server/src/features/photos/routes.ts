@@ -21,7 +21,9 @@ export const photoRoutes = router()
     async (c) => {
       const { services, store, member } = c.var;
       const upload = { ...c.req.valid("query"), createdBy: member.userId };
-      return c.json(await addPhoto(services, store, upload, new Uint8Array(await c.req.arrayBuffer())));
+      return c.json(
+        await addPhoto(services, store, upload, new Uint8Array(await c.req.arrayBuffer())),
+      );
     },
   )
   .get("/stores/:storeId/photos", plus, query(page), async (c) => {

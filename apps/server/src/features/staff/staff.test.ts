@@ -9,8 +9,15 @@ async function staffList() {
     ...daybake,
     store,
     owner: store.owner,
-    add: (by, details) => daybake.request("POST", "/staff", by.token, { storeId: store.id, name: "New", role: "crew", ...details }),
-    edit: (by, { id, name, email }, details) => daybake.request("PUT", `${path}/${id}`, by.token, { name, email, ...details }),
+    add: (by, details) =>
+      daybake.request("POST", "/staff", by.token, {
+        storeId: store.id,
+        name: "New",
+        role: "crew",
+        ...details,
+      }),
+    edit: (by, { id, name, email }, details) =>
+      daybake.request("PUT", `${path}/${id}`, by.token, { name, email, ...details }),
     remove: (by, person) => daybake.request("DELETE", `${path}/${person.id}`, by.token),
     list: (by) => daybake.request("GET", path, by.token),
   };
@@ -33,25 +40,35 @@ test("the last owner can be renamed, but not removed, demoted or given another e
   const { owner, edit, remove } = await staffList();
   expect((await remove(owner, owner)).status).toBe(409);
   expect((await edit(owner, owner, { role: "manager" })).body.field).toBe("role");
-  expect((await edit(owner, owner, { role: "owner", email: "other@example.com" })).body.field).toBe("email");
-  expect((await edit(owner, owner, { role: "owner", name: "<b>Zoë</b> 🥐" })).body.name).toBe("<b>Zoë</b> 🥐");
+  expect((await edit(owner, owner, { role: "owner", email: "other@example.com" })).body.field).toBe(
+    "email",
+  );
+  expect((await edit(owner, owner, { role: "owner", name: "<b>Zoë</b> 🥐" })).body.name).toBe(
+    "<b>Zoë</b> 🥐",
+  );
 });
 
-test.for(["remove", "demote", "change the email of"])("when two owners %s each other at once, one stays", async (action) => {
-  const { store, owner, make, edit, remove } = await staffList();
-  const second = await make.member(store, "owner");
-  const act = {
-    remove,
-    demote: (by, whom) => edit(by, whom, { role: "manager" }),
-    "change the email of": (by, whom) => edit(by, whom, { role: "owner", email: `x${whom.email}` }),
-  }[action];
-  const answers = await Promise.all([act(owner, second), act(second, owner)]);
-  expect(answers.filter(({ status }) => status === 200)).toHaveLength(1);
-});
+test.for(["remove", "demote", "change the email of"])(
+  "when two owners %s each other at once, one stays",
+  async (action) => {
+    const { store, owner, make, edit, remove } = await staffList();
+    const second = await make.member(store, "owner");
+    const act = {
+      remove,
+      demote: (by, whom) => edit(by, whom, { role: "manager" }),
+      "change the email of": (by, whom) =>
+        edit(by, whom, { role: "owner", email: `x${whom.email}` }),
+    }[action];
+    const answers = await Promise.all([act(owner, second), act(second, owner)]);
+    expect(answers.filter(({ status }) => status === 200)).toHaveLength(1);
+  },
+);
 
 test("the database itself refuses to leave a store without an owner", async () => {
   const { db } = await staffList();
-  await expect(db.updateTable("staffMembers").set({ role: "manager" }).execute()).rejects.toThrow("a store needs an owner");
+  await expect(db.updateTable("staffMembers").set({ role: "manager" }).execute()).rejects.toThrow(
+    "a store needs an owner",
+  );
 });
 
 test("an email appears once in any letter case, and only crew may have none", async () => {

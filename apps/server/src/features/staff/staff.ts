@@ -1,5 +1,12 @@
 import { Refusal } from "@daybake/core/refusal";
-import { MAX_STAFF, refuseEdit, refuseGrant, refuseRemoval, type StaffDetails, type StaffEntry } from "@daybake/core/staff";
+import {
+  MAX_STAFF,
+  refuseEdit,
+  refuseGrant,
+  refuseRemoval,
+  type StaffDetails,
+  type StaffEntry,
+} from "@daybake/core/staff";
 import { violates } from "../../platform/database/connection.ts";
 import { takeTurn } from "../../platform/database/lock.ts";
 import { notFound } from "../../platform/http/errors.ts";
@@ -62,8 +69,17 @@ function emailTaken(): Refusal {
 }
 
 /** Puts a person on the list, or back on it, with no regard to who asks. */
-export function enrol({ db, clock }: Services, storeId: string, { email = null, ...details }: StaffDetails): Promise<StaffMember> {
-  const row = { ...details, email, status: "active", authUserId: userWithEmail(db, email) } as const;
+export function enrol(
+  { db, clock }: Services,
+  storeId: string,
+  { email = null, ...details }: StaffDetails,
+): Promise<StaffMember> {
+  const row = {
+    ...details,
+    email,
+    status: "active",
+    authUserId: userWithEmail(db, email),
+  } as const;
   return db
     .insertInto("staffMembers")
     .values({ ...row, storeId, createdAt: clock.now() })
@@ -72,7 +88,12 @@ export function enrol({ db, clock }: Services, storeId: string, { email = null, 
     .executeTakeFirstOrThrow();
 }
 
-export function addStaff(outer: Services, storeId: string, member: Member, details: StaffDetails): Promise<StaffMember> {
+export function addStaff(
+  outer: Services,
+  storeId: string,
+  member: Member,
+  details: StaffDetails,
+): Promise<StaffMember> {
   return asMember(outer, storeId, member, (services, actor, staff) => {
     const refusal = refuseGrant(actor, details.role);
     if (refusal) throw refusal;
@@ -85,7 +106,13 @@ export function addStaff(outer: Services, storeId: string, member: Member, detai
   });
 }
 
-export function editStaff(outer: Services, storeId: string, member: Member, id: string, details: StaffDetails): Promise<StaffMember> {
+export function editStaff(
+  outer: Services,
+  storeId: string,
+  member: Member,
+  id: string,
+  details: StaffDetails,
+): Promise<StaffMember> {
   return asMember(outer, storeId, member, ({ db }, actor, staff) => {
     const refusal = refuseEdit(actor, activeIn(staff, id), details, staff);
     if (refusal) throw refusal;
@@ -102,7 +129,12 @@ export function editStaff(outer: Services, storeId: string, member: Member, id: 
   });
 }
 
-export function removeStaff(outer: Services, storeId: string, member: Member, id: string): Promise<void> {
+export function removeStaff(
+  outer: Services,
+  storeId: string,
+  member: Member,
+  id: string,
+): Promise<void> {
   return asMember(outer, storeId, member, async ({ db }, actor, staff) => {
     const refusal = refuseRemoval(actor, activeIn(staff, id));
     if (refusal) throw refusal;

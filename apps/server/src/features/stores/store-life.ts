@@ -12,7 +12,11 @@ export function listStores({ db }: Services): Promise<ListedStore[]> {
   const owners = sql<string[]>`array(
     select email from staff_members
     where store_id = stores.id and role = 'owner' and status = 'active' order by email)`;
-  return db.selectFrom("stores").select(["id", "name", "plan", "timezone", owners.as("owners")]).orderBy("name").execute();
+  return db
+    .selectFrom("stores")
+    .select(["id", "name", "plan", "timezone", owners.as("owners")])
+    .orderBy("name")
+    .execute();
 }
 
 export async function changePlan({ db }: Services, store: Store, plan: Plan): Promise<void> {

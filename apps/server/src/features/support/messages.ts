@@ -41,11 +41,16 @@ export function sendMessage(outer: Services, user: User, body: string): Promise<
   return atomically(outer, async (services) => {
     const { db, clock } = services;
     await takeTurn(db, `support ${user.id}`);
-    const recent = (await listMessages(services, user)).filter(({ sentAt }) => sentAt > after(clock.now(), -DAY));
+    const recent = (await listMessages(services, user)).filter(
+      ({ sentAt }) => sentAt > after(clock.now(), -DAY),
+    );
     if (recent.length >= MESSAGES_A_DAY) throw new Refusal("rate_limited", RATE_LIMITED);
 
     const receiptNo = newReceiptNo();
-    await db.insertInto("supportMessages").values({ authUserId: user.id, body, receiptNo, sentAt: clock.now() }).execute();
+    await db
+      .insertInto("supportMessages")
+      .values({ authUserId: user.id, body, receiptNo, sentAt: clock.now() })
+      .execute();
     await sendMail(services, {
       to: user.email,
       ...letter(
@@ -54,7 +59,11 @@ export function sendMessage(outer: Services, user: User, body: string): Promise<
         `You wrote:\n${body}`,
       ),
     });
-    await tellOperator(services, { receiptNo, body, email: user.email, userId: user.id }, `Support message ${receiptNo}`);
+    await tellOperator(
+      services,
+      { receiptNo, body, email: user.email, userId: user.id },
+      `Support message ${receiptNo}`,
+    );
     return receiptNo;
   });
 }

@@ -26,7 +26,10 @@ export async function openMessages({ db }: Services): Promise<OpenMessage[]> {
     .where("reply", "is", null)
     .orderBy("sentAt")
     .execute();
-  return messages.map(({ sentAt, ...message }) => ({ ...message, dueAt: after(sentAt, REPLY_WITHIN_HOURS * HOUR) }));
+  return messages.map(({ sentAt, ...message }) => ({
+    ...message,
+    dueAt: after(sentAt, REPLY_WITHIN_HOURS * HOUR),
+  }));
 }
 
 /** Mails each subject once. With no operator's address, the log is the only place left. */
@@ -36,12 +39,18 @@ export async function tellOperator(
   subject: string,
 ): Promise<void> {
   const to = services.config.OPERATOR_EMAIL;
-  if (!to) return services.log.warn(`${subject}. Run "daybake support list", or set OPERATOR_EMAIL.`);
+  if (!to)
+    return services.log.warn(`${subject}. Run "daybake support list", or set OPERATOR_EMAIL.`);
   await sendMail(services, {
     to,
     onceKey: subject,
     aboutUserId: userId,
-    ...letter(subject, `${email} wrote:`, body, `To answer: daybake support reply ${receiptNo} "…"`),
+    ...letter(
+      subject,
+      `${email} wrote:`,
+      body,
+      `To answer: daybake support reply ${receiptNo} "…"`,
+    ),
   });
 }
 
@@ -56,7 +65,8 @@ export function replyTo(outer: Services, receiptNo: string, reply: string): Prom
       .where("reply", "is", null)
       .returning(["email", "body"])
       .executeTakeFirst();
-    if (!message) throw new Refusal("not_found", `No open message has the receipt number ${receiptNo}.`);
+    if (!message)
+      throw new Refusal("not_found", `No open message has the receipt number ${receiptNo}.`);
     await sendMail(services, {
       to: message.email,
       ...letter(`Our reply to your message (${receiptNo})`, reply, `You wrote:\n${message.body}`),

@@ -30,8 +30,12 @@ test("the operator's reply reaches the user by mail and in the app, once", async
 
   await cli("support", "reply", receiptNo, "Under Account.");
   await runJobs();
-  expect(mailbox.filter(({ text }) => text.startsWith("Under Account."))).toMatchObject([{ to: owner.email }]);
-  expect((await request("GET", "/support", owner.token)).body.messages).toMatchObject([{ reply: "Under Account." }]);
+  expect(mailbox.filter(({ text }) => text.startsWith("Under Account."))).toMatchObject([
+    { to: owner.email },
+  ]);
+  expect((await request("GET", "/support", owner.token)).body.messages).toMatchObject([
+    { reply: "Under Account." },
+  ]);
   expect((await cli("support", "reply", receiptNo, "Again")).err).toMatch(/No open message/);
 });
 
@@ -43,7 +47,9 @@ test("the operator is warned once, twelve hours before the deadline", async () =
     await tick();
     return mailbox.filter(({ subject }) => subject.includes("is due")).length;
   };
-  expect([await warningsAfter(11), await warningsAfter(1), await warningsAfter(1)]).toEqual([0, 1, 1]);
+  expect([await warningsAfter(11), await warningsAfter(1), await warningsAfter(1)]).toEqual([
+    0, 1, 1,
+  ]);
 });
 
 test("a user can send twenty messages a day", async () => {

@@ -23,10 +23,16 @@ async function withSmtp() {
   await once(server.listen(0, "127.0.0.1"), "listening");
   onTestFinished(() => server.close());
   const SMTP_URL = `smtp://127.0.0.1:${server.server.address().port}`;
-  return { ...(await setup({ env: { SMTP_URL, MAIL_FROM: "Daybake <sheets@example.com>" } })), smtp };
+  return {
+    ...(await setup({ env: { SMTP_URL, MAIL_FROM: "Daybake <sheets@example.com>" } })),
+    smtp,
+  };
 }
 
-const hello = { to: "owner@example.com", ...letter("Café\r\nBcc: x@example.com", "<b>Bonjour</b> 🥐") };
+const hello = {
+  to: "owner@example.com",
+  ...letter("Café\r\nBcc: x@example.com", "<b>Bonjour</b> 🥐"),
+};
 
 test("mail goes out over SMTP in both forms, and a subject cannot add a header", async () => {
   const { services, runJobs, smtp } = await withSmtp();
