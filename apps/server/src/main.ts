@@ -1,5 +1,5 @@
 import { runCli } from "./cli/program.ts";
-import { localTerminal } from "./cli/terminal.ts";
+import { localTerminal } from "./cli/local-terminal.ts";
 
 const args = process.argv.slice(2);
 process.exitCode = await runCli(args, localTerminal(args));

@@ -2,6 +2,7 @@
 import type { Socket } from "node:net";
 import { createInterface } from "node:readline";
 import { Refusal } from "@daybake/core/refusal";
+import { jsonLine } from "../platform/json-lines.ts";
 import type { Services } from "../platform/services.ts";
 import type { Terminal } from "./terminal.ts";
 
@@ -16,7 +17,7 @@ interface Message {
 export type RunCommand = (args: string[], terminal: Terminal) => Promise<number>;
 
 function send(socket: Socket, message: Message): void {
-  socket.write(`${JSON.stringify(message)}\n`);
+  socket.write(jsonLine(JSON.stringify(message)));
 }
 
 /** Ends when the other side goes away, however it does. */

@@ -1,15 +1,13 @@
-import { setTimeout as sleep } from "node:timers/promises";
-import { Refusal } from "@daybake/core/refusal";
 import { JOBS } from "../jobs.ts";
 import { listen } from "../listen.ts";
 import { openServices } from "../open.ts";
 import { systemClock } from "../platform/clock.ts";
 import type { Config } from "../platform/config.ts";
-import { type FolderLock, LOCK_RETRY_MS, lockFolder } from "../platform/folder-lock.ts";
 import { startWorkers } from "../platform/jobs.ts";
 import type { Log } from "../platform/log.ts";
 import type { Services } from "../platform/services.ts";
-import { isServing, type RunCommand, takeCommand } from "./hand-over.ts";
+import { claimDatabase } from "./claim-database.ts";
+import { type RunCommand, takeCommand } from "./hand-over.ts";
 
 export interface ServerOptions {
   config: Config;
@@ -28,7 +26,7 @@ export async function runServer({
   prepare,
   onReady,
 }: ServerOptions): Promise<void> {
-  await using lock = config.DATABASE_URL ? undefined : await waitForLock(config.DAYBAKE_DATA);
+  await using lock = await claimDatabase(config);
   await using services = await openServices({ config, clock: systemClock, log, working: true });
   await prepare?.(services);
 
@@ -49,15 +47,4 @@ export async function runServer({
   log.info("Stopping");
   lock?.onCaller((caller) => caller.destroy());
   await Promise.allSettled(commands);
-}
-
-async function waitForLock(folder: string): Promise<FolderLock> {
-  for (;;) {
-    const lock = await lockFolder(folder);
-    if (!("holder" in lock)) return lock;
-    if (await isServing(lock.holder)) {
-      throw new Refusal("conflict", `Another Daybake server is using ${folder}.`);
-    }
-    await sleep(LOCK_RETRY_MS);
-  }
 }

@@ -1,6 +1,8 @@
+import { resolve } from "node:path";
 import { parse } from "@daybake/core/fields";
 import { Refusal } from "@daybake/core/refusal";
 import type { Command } from "commander";
+import { exportStore } from "../features/backup/export-store.ts";
 import { addOwner } from "../features/staff/add-owner.ts";
 import { createStore, newStoreSchema } from "../features/stores/create-store.ts";
 import { requireStore } from "../features/stores/find-store.ts";
@@ -71,6 +73,16 @@ export function register(program: Command, terminal: Terminal): void {
         terminal.out(`${owner} is an owner of ${found.name}.\n`);
       });
     });
+
+  store
+    .command("export <store> <file>")
+    .description("write all of a store's data and photos to a .tar.gz")
+    .action((id: string, file: string) =>
+      terminal.withServices(async (services) => {
+        await exportStore(services, await requireStore(services, id), resolve(terminal.cwd, file));
+        terminal.out(`Wrote ${file}.\n`);
+      }),
+    );
 
   store
     .command("erase <store>")

@@ -2,6 +2,12 @@ import { randomUUID } from "node:crypto";
 import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";
 
+const UNFINISHED = ".part";
+
+export function isUnfinished(path: string): boolean {
+  return path.endsWith(UNFINISHED);
+}
+
 export async function makePrivateFolder(path: string): Promise<void> {
   await mkdir(path, { recursive: true, mode: 0o700 });
 }
@@ -15,7 +21,7 @@ export async function writeWhole(
   content: Parameters<typeof writeFile>[1],
   place: (from: string, to: string) => Promise<void> = rename,
 ): Promise<void> {
-  const unfinished = `${path}.${randomUUID()}.part`;
+  const unfinished = `${path}.${randomUUID()}${UNFINISHED}`;
   try {
     await writeFile(unfinished, content, { mode: 0o600, flush: true });
     await place(unfinished, path);

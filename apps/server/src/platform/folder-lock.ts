@@ -9,9 +9,6 @@ import { hasCode, makePrivateFolder } from "./files.ts";
 
 const SOCKET = "daybake.sock";
 
-/** How long to wait before asking again for a lock that a short-lived process holds. */
-export const LOCK_RETRY_MS = 200;
-
 export interface FolderLock extends AsyncDisposable {
   /** From now on, hands over each process that finds the folder locked. Until then it is cut off. */
   onCaller(answer: (caller: Socket) => void): void;
