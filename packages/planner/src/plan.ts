@@ -1,8 +1,8 @@
 import { addDays, type Day, type DayRange, daysBetween } from "@daybake/core/days";
-import { likelyRange } from "./demand.ts";
-import { type Forecast, Forecaster } from "./forecaster.ts";
+import { type Demand, likelyRange } from "./demand.ts";
+import { Forecaster } from "./forecast/forecaster.ts";
 import { chooseQuantity } from "./quantity.ts";
-import { type Reason, reasonsFor } from "./reasons.ts";
+import { type Cause, type Reason, reasonsFor } from "./reasons.ts";
 import { openShareOn, type Store, type Terms } from "./store.ts";
 
 export interface DayPlan {
@@ -31,25 +31,26 @@ export interface ItemPlan {
  */
 export function planDays(store: Store, { from, to }: DayRange): DayPlan[] {
   const first = daysBetween(store.firstDay, from);
-  const forecaster = new Forecaster(store);
-  for (let day = 0; day < first; day++) forecaster.learn(day);
+  const forecaster = new Forecaster(store, first);
 
   const stock = store.items.map((item) => item.terms.carriedIn ?? 0);
   return Array.from({ length: daysBetween(from, to) + 1 }, (_, ahead) => {
-    const forecasts = forecaster.forecast(first + ahead);
+    const demands = forecaster.forecast();
+    const causes = forecaster.explain();
+    forecaster.passDay();
     const closed = openShareOn(store, first + ahead) === 0;
     const items = store.items.map(({ id, terms }, index) => {
-      const forecast = forecasts[index];
-      if (!forecast) return nothingToMake(id, closed ? "closed" : "not-offered");
+      const demand = demands[index];
+      if (!demand) return nothingToMake(id, closed ? "closed" : "not-offered");
       const carriedIn = stock[index]!;
       stock[index] = 0;
-      return planItem(id, forecast, { ...terms, carriedIn });
+      return planItem(id, demand, causes[index]!, { ...terms, carriedIn });
     });
     return { day: addDays(from, ahead), items };
   });
 }
 
-function planItem(id: string, { demand, causes }: Forecast, terms: Terms): ItemPlan {
+function planItem(id: string, demand: Demand, causes: Cause[], terms: Terms): ItemPlan {
   const quantity = chooseQuantity(demand, terms);
   return {
     id,

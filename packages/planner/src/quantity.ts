@@ -26,6 +26,8 @@ export interface Quantity {
   wanted: number;
   afterStock: number;
   inBatches: number;
+  atLeastMinimum: number;
+  /** One batch in place of none, if the item is due for a trial. */
   toMake: number;
 }
 
@@ -42,8 +44,9 @@ export function chooseQuantity(demand: Demand, terms: Terms): Quantity {
     for (let unit = 1; unit <= batch; unit++) gain += gainOf(stock + inBatches + unit);
     if (gain > 0) inBatches += batch;
   }
-  const toMake = Math.max(inBatches, Math.ceil(minimum / batch) * batch);
-  return { wanted, afterStock, inBatches, toMake };
+  const atLeastMinimum = Math.max(inBatches, Math.ceil(minimum / batch) * batch);
+  const toMake = demand.dueForTrial && stock + atLeastMinimum === 0 ? batch : atLeastMinimum;
+  return { wanted, afterStock, inBatches, atLeastMinimum, toMake };
 }
 
 /** What the nth unit on the shelf is expected to earn, as a share of its price. */

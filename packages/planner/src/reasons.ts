@@ -24,7 +24,8 @@ export type ReasonKind =
   | "margin" // weighs leftovers against sell-outs, and may be negative
   | "carried-in"
   | "batch"
-  | "minimum";
+  | "minimum"
+  | "trial"; // none has been made for a week, so one batch tests whether it would sell
 
 /** One step towards a quantity. The whole `amount`s of an item's steps add up to it. */
 export interface Reason {
@@ -61,6 +62,7 @@ export function reasonsFor(expected: number, causes: Cause[], quantity: Quantity
   stepTo(quantity.wanted, "margin");
   stepTo(quantity.afterStock, "carried-in");
   stepTo(quantity.inBatches, "batch");
-  stepTo(quantity.toMake, "minimum");
+  stepTo(quantity.atLeastMinimum, "minimum");
+  stepTo(quantity.toMake, "trial");
   return reasons;
 }

@@ -1,6 +1,6 @@
 import { type DayRange, daysBetween } from "@daybake/core/days";
 import type { Demand } from "./demand.ts";
-import { Forecaster } from "./forecaster.ts";
+import { Forecaster } from "./forecast/forecaster.ts";
 import { chooseQuantity } from "./quantity.ts";
 import { type Stance, STANCES, type Store } from "./store.ts";
 
@@ -18,13 +18,12 @@ export interface Walker {
 export function walkForward(store: Store, { from, to }: DayRange, walker: Walker): void {
   const first = daysBetween(store.firstDay, from);
   const last = daysBetween(store.firstDay, to);
-  const forecaster = new Forecaster(store);
-  for (let day = 0; day < first; day++) forecaster.learn(day);
+  const forecaster = new Forecaster(store, first);
   for (let day = first; day <= last; day++) {
-    const forecasts = forecaster.forecast(day).map((forecast) => forecast?.demand ?? null);
-    walker.morning(day, forecasts);
-    const demands = forecaster.learn(day);
+    walker.morning(day, forecaster.forecast());
+    const demands = forecaster.learn();
     walker.evening?.(day, demands);
+    forecaster.passDay();
   }
 }
 

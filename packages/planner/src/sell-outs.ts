@@ -30,7 +30,7 @@ export function missedUnits({ sold, tradePassed, expected }: SellOut): number {
   if (!expected) return (toCome * sold) / Math.max(tradePassed, LEAST_TRADE_PASSED);
   // Gamma-Poisson: the forecast counts as this many units already seen.
   const weight = UNITS_PER_PURCHASE / DAILY_SPREAD ** 2;
-  const rate = (weight + sold) / (weight / expected + Math.max(tradePassed, 0));
+  const rate = (weight + sold) / (weight / expected + Math.max(tradePassed, LEAST_TRADE_PASSED));
   return toCome * rate;
 }
 

@@ -1,0 +1,121 @@
+/**
+ * A till shows far more zeros than chance allows: days when an item was not made, and seasons when
+ * nobody wants it. Such a day says nothing of the item's rate, so it is modelled apart, by a
+ * logistic regression on the item's earlier absences that all of a store's items share.
+ */
+
+/** The regression's weights before any sales, in the order of `Absences.signs`. */
+const PRIOR_WEIGHTS = {
+  constant: -4,
+  yesterday: 1.5,
+  lately: 2.5,
+  thisWeekday: 3.5,
+  everSo: 2,
+  everAtAll: 0.5,
+  rate: -0.3,
+  busyStore: -1,
+};
+const WEIGHT_VARIANCE = 0.33;
+
+/** The share of each new day in the memories of absence. */
+const FORGETTING = { lately: 0.3, thisWeekday: 0.35, everSo: 0.03 };
+
+/** After this many days without a sale an item was away, not skipping days. */
+const DAYS_AWAY = 7;
+
+/** Back from being away, selling this many units undoes most of the memory of its absence. */
+const UNITS_TO_BE_BACK = 3;
+
+/** While none is made nothing is learned, and absence is slowly forgotten. */
+const KEPT_UNTRIED = 0.85;
+
+/** An item that nobody could buy for this many days is made again, to see whether it sells. */
+const DAYS_BEFORE_TRIAL = 7;
+
+const SIGNS = Object.keys(PRIOR_WEIGHTS).length;
+const [YESTERDAY, LATELY, EVER_SO] = [7, 8, 9];
+
+/** One item's record of absence. */
+export class Absences {
+  /** Each weekday's memory, then yesterday's, the recent and the long one. */
+  readonly #memory = new Float64Array(10);
+  readonly #memoryAtLastSale = new Float64Array(10);
+  readonly #signs = new Float64Array(SIGNS);
+  #daysUnsold = 0;
+  #daysUntried = 0;
+
+  get dueForTrial(): boolean {
+    return this.#daysUntried >= DAYS_BEFORE_TRIAL;
+  }
+
+  /** The result is overwritten by the next call. */
+  signs(weekday: number, logRate: number, busyStore: number): Float64Array {
+    const memory = this.#memory;
+    const signs = this.#signs;
+    signs[0] = 1;
+    signs[1] = memory[YESTERDAY]!;
+    signs[2] = memory[LATELY]!;
+    signs[3] = memory[weekday]!;
+    signs[4] = memory[EVER_SO]!;
+    signs[5] = Math.sqrt(memory[EVER_SO]!);
+    signs[6] = Math.min(Math.max(logRate, 0), 4.5) - 1.5;
+    signs[7] = busyStore;
+    return signs;
+  }
+
+  /** `absent` is the chance, given the day's sales, that the item was not to be had. */
+  record(weekday: number, units: number, absent: number): void {
+    const memory = this.#memory;
+    if (units > 0 && this.#daysUnsold >= DAYS_AWAY) {
+      const back = 1 - Math.exp(-units / UNITS_TO_BE_BACK);
+      this.#memoryAtLastSale.forEach((before, i) => (memory[i]! += back * (before - memory[i]!)));
+    }
+    memory[YESTERDAY] = absent;
+    memory[LATELY]! += FORGETTING.lately * (absent - memory[LATELY]!);
+    memory[EVER_SO]! += FORGETTING.everSo * (absent - memory[EVER_SO]!);
+    memory[weekday]! += FORGETTING.thisWeekday * (absent - memory[weekday]!);
+    if (units > 0) this.#memoryAtLastSale.set(memory);
+    this.#daysUnsold = units > 0 ? 0 : this.#daysUnsold + 1;
+    this.#daysUntried = 0;
+  }
+
+  recordUntried(weekday: number): void {
+    for (const i of [weekday, YESTERDAY, LATELY]) this.#memory[i]! *= KEPT_UNTRIED;
+    this.#daysUntried++;
+  }
+}
+
+/** The store's regression, fitted one day at a time by recursive Newton steps. */
+export class AbsenceOdds {
+  readonly #weights = Float64Array.from(Object.values(PRIOR_WEIGHTS));
+  readonly #covariance = new Float64Array(SIGNS * SIGNS);
+  readonly #gain = new Float64Array(SIGNS);
+
+  constructor() {
+    for (let i = 0; i < SIGNS; i++) this.#covariance[i * SIGNS + i] = WEIGHT_VARIANCE;
+  }
+
+  chance(signs: Float64Array): number {
+    let logOdds = 0;
+    for (let i = 0; i < SIGNS; i++) logOdds += signs[i]! * this.#weights[i]!;
+    return 1 / (1 + Math.exp(-logOdds));
+  }
+
+  learn(signs: Float64Array, absent: number): void {
+    const chance = this.chance(signs);
+    const covariance = this.#covariance;
+    const gain = this.#gain.fill(0);
+    let variance = 0;
+    for (let i = 0; i < SIGNS; i++) {
+      for (let j = 0; j < SIGNS; j++) gain[i]! += covariance[i * SIGNS + j]! * signs[j]!;
+      variance += gain[i]! * signs[i]!;
+    }
+    const information = chance * (1 - chance);
+    const damping = 1 / (1 + information * variance);
+    for (let i = 0; i < SIGNS; i++) {
+      this.#weights[i]! += damping * gain[i]! * (absent - chance);
+      const row = damping * information * gain[i]!;
+      for (let j = 0; j < SIGNS; j++) covariance[i * SIGNS + j]! -= row * gain[j]!;
+    }
+  }
+}

@@ -1,0 +1,206 @@
+import type { Occasion } from "./occasions.ts";
+
+/** One coefficient of a model of log demand, and what is believed of it before any sales. */
+export interface Term {
+  spread: number;
+  mean?: number;
+  /** How far it wanders in a day. */
+  drift?: number;
+  /** The share of it that lasts to the next day, if not all. */
+  kept?: number;
+}
+
+/** A day's count against the count expected, both scaled so that their noise is Poisson's. */
+export interface Observation {
+  seen: number;
+  expected: number;
+  /** The variance of the day's log rate that no term explains. */
+  noise: number;
+  /** Below 1 where part of `seen` is itself an estimate. */
+  certainty: number;
+  weekday: number;
+}
+
+/** Every model's terms begin with its level, then a fading run of luck, then seven weekdays. */
+export const LEVEL = 0;
+export const FIRST_WEEKDAY = 2;
+
+/** A surprise counts for at most this many standard deviations, so a freak order moves little. */
+const LARGEST_SURPRISE = 2;
+
+/** Beyond this many, twice running or on one weekday twice running, something has changed. */
+const REPEATED_SURPRISE = 2.5;
+
+/** Beyond this many on a major occasion, the occasion is the cause. */
+const OCCASION_SURPRISE = 4;
+
+/** The share of such a surprise's variance that its cause is then allowed. */
+const CHANGE_ALLOWED = 0.3;
+
+/** No gap in sales makes a term less known than this variance: about threefold either way. */
+const MOST_VARIANCE = 1;
+
+/** The degrees of freedom of the Student's t by which a model's fit is scored. */
+const TAIL_WEIGHT = 5;
+
+interface Belief {
+  mean: number;
+  variance: number;
+}
+
+/**
+ * A Kalman filter for counts whose log rate is a sum of terms: a dynamic generalised linear model.
+ * Terms share one covariance matrix. Occasions are many and rare, so each is kept on its own.
+ */
+export class Filter {
+  readonly means: Float64Array;
+  /** The lower triangle, row by row. */
+  readonly #covariance: Float64Array;
+  readonly #gain: Float64Array;
+  readonly #moving: { index: number; drift: number; kept: number }[];
+  readonly #occasions = new Map<string, Belief>();
+  readonly #occasionShare: { spread: number; mean: number };
+  /** Large surprises, else 0: the last on each weekday, then the last of all. */
+  readonly #surprises = new Float64Array(8);
+
+  /** `occasionShare` scales what is first believed of each occasion. */
+  constructor(terms: readonly Term[], occasionShare = { spread: 1, mean: 1 }) {
+    this.means = Float64Array.from(terms, ({ mean = 0 }) => mean);
+    this.#gain = new Float64Array(terms.length);
+    this.#covariance = new Float64Array(rowStart(terms.length));
+    terms.forEach(({ spread }, index) => this.widen(index, spread ** 2));
+    this.#moving = terms
+      .map(({ drift = 0, kept = 1 }, index) => ({ index, drift, kept }))
+      .filter(({ drift }) => drift > 0);
+    this.#occasionShare = occasionShare;
+  }
+
+  widen(index: number, variance: number): void {
+    const diagonal = rowStart(index) + index;
+    if (this.#covariance[diagonal]! < MOST_VARIANCE) this.#covariance[diagonal]! += variance;
+  }
+
+  passDay(): void {
+    const covariance = this.#covariance;
+    for (const { index, drift, kept } of this.#moving) {
+      if (kept < 1) {
+        this.means[index]! *= kept;
+        for (let j = 0; j <= index; j++) covariance[rowStart(index) + j]! *= kept;
+        for (let i = index; i < this.means.length; i++) covariance[rowStart(i) + index]! *= kept;
+      }
+      this.widen(index, drift * drift);
+    }
+  }
+
+  logRate(values: Float64Array, occasions: readonly Occasion[]): number {
+    let sum = 0;
+    for (let i = 0; i < this.means.length; i++) sum += values[i]! * this.means[i]!;
+    for (const occasion of occasions) sum += this.#beliefIn(occasion).mean;
+    return sum;
+  }
+
+  /** The variance of `logRate`. It leaves each term's covariance with the log rate in `#gain`. */
+  variance(values: Float64Array, occasions: readonly Occasion[]): number {
+    const covariance = this.#covariance;
+    const gain = this.#gain.fill(0);
+    const size = gain.length;
+    for (let i = 0; i < size; i++) {
+      const value = values[i]!;
+      if (value === 0) continue;
+      let cell = rowStart(i);
+      for (let j = 0; j < i; j++) gain[j]! += value * covariance[cell++]!;
+      for (let j = i; j < size; cell += ++j) gain[j]! += value * covariance[cell]!;
+    }
+    let sum = 0;
+    for (let i = 0; i < size; i++) sum += values[i]! * gain[i]!;
+    for (const occasion of occasions) sum += this.#beliefIn(occasion).variance;
+    return sum;
+  }
+
+  /** Takes in a day, and returns how well it was foreseen, as a log likelihood. */
+  learn(values: Float64Array, occasions: readonly Occasion[], observation: Observation): number {
+    let variance = this.variance(values, occasions) + observation.noise;
+    let step = gammaStep(observation, variance);
+    const fit =
+      -Math.log(variance / step.trust) / 2 -
+      ((TAIL_WEIGHT + 1) / 2) * Math.log1p(step.surprise ** 2 / TAIL_WEIGHT);
+    if (this.#allowForChange(step, occasions, observation.weekday)) {
+      variance = this.variance(values, occasions) + observation.noise;
+      step = gammaStep(observation, variance);
+    }
+
+    const weight = Math.min(LARGEST_SURPRISE / Math.abs(step.surprise), 1) / variance;
+    const shift = weight * step.shift;
+    const shrink = weight * step.trust * observation.certainty;
+    const covariance = this.#covariance;
+    const gain = this.#gain;
+    for (let i = 0, cell = 0; i < gain.length; i++) {
+      this.means[i]! += shift * gain[i]!;
+      const row = shrink * gain[i]!;
+      for (let j = 0; j <= i; j++) covariance[cell++]! -= row * gain[j]!;
+    }
+    for (const occasion of occasions) {
+      const belief = this.#beliefIn(occasion);
+      belief.mean += shift * belief.variance;
+      belief.variance -= shrink * belief.variance ** 2;
+    }
+    return fit;
+  }
+
+  /** Loosens the one term that would explain a surprise too great, or too persistent, for chance. */
+  #allowForChange(step: Step, occasions: readonly Occasion[], weekday: number): boolean {
+    const size = Math.abs(step.surprise);
+    const error = size > REPEATED_SURPRISE ? step.shift / step.trust : 0;
+    const twiceRunning = error * this.#surprises[7]!;
+    const twiceOnWeekday = error * this.#surprises[weekday]!;
+    const occasion = error === 0 ? undefined : occasions.find(({ major }) => major);
+    this.#surprises[7] = this.#surprises[weekday] = occasion ? 0 : error;
+
+    if (occasion) {
+      if (size < OCCASION_SURPRISE) return false;
+      this.#beliefIn(occasion).variance += CHANGE_ALLOWED * Math.min(error ** 2, MOST_VARIANCE);
+    } else if (twiceRunning > 0) {
+      this.widen(LEVEL, CHANGE_ALLOWED * Math.min(twiceRunning, MOST_VARIANCE));
+    } else if (twiceOnWeekday > 0) {
+      this.widen(FIRST_WEEKDAY + weekday, CHANGE_ALLOWED * Math.min(twiceOnWeekday, MOST_VARIANCE));
+    } else {
+      return false;
+    }
+    return true;
+  }
+
+  #beliefIn({ key, spread, mean = 0 }: Occasion): Belief {
+    let belief = this.#occasions.get(key);
+    if (!belief) {
+      const share = this.#occasionShare;
+      belief = { mean: mean * share.mean, variance: (spread * share.spread) ** 2 };
+      this.#occasions.set(key, belief);
+    }
+    return belief;
+  }
+}
+
+function rowStart(row: number): number {
+  return (row * (row + 1)) >> 1;
+}
+
+export interface Step {
+  /** How far the day's log rate moves. */
+  shift: number;
+  /** The share of its variance that the count removes: near 1 for hundreds, near 0 for ones. */
+  trust: number;
+  /** The shift in standard deviations. */
+  surprise: number;
+}
+
+/** Updates a log rate of known variance with a Poisson count, by way of the conjugate gamma. */
+export function gammaStep(
+  { seen, expected }: Pick<Observation, "seen" | "expected">,
+  variance: number,
+): Step {
+  const priorCount = 1 / variance;
+  const shift = Math.log((priorCount + seen) / (priorCount + expected));
+  const count = (seen + expected) / 2;
+  const trust = count / (priorCount + count);
+  return { shift, trust, surprise: shift / Math.sqrt(variance * trust) };
+}

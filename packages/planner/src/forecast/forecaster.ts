@@ -1,0 +1,176 @@
+import { type Demand, NO_DEMAND } from "../demand.ts";
+import type { Cause } from "../reasons.ts";
+import { isOffered, type Item, openShareOn, type Store } from "../store.ts";
+import { AbsenceOdds } from "./absence.ts";
+import { stagesOf } from "./causes.ts";
+import { evidenceFrom, type Sales, soldOutAt } from "./evidence.ts";
+import { featuresOf } from "./features.ts";
+import { type Busyness, Footfall } from "./footfall.ts";
+import { ItemModel, type Morning, STORE_SCATTER, WEEKDAY_SCATTER } from "./item-model.ts";
+import { ItemRate } from "./item-rate.ts";
+import { isTelling } from "./low-days.ts";
+import { Scatter } from "./scatter.ts";
+import { situationOn } from "./situation.ts";
+import { takingsOf } from "./takings.ts";
+import { ViewValues } from "./views.ts";
+
+/** How far off, on the log scale, a typed quantity or a likeness may be, and one day's sales. */
+const START_SPREAD = 0.3;
+const FIRST_SALE_SPREAD = 1;
+
+/** Keeps the log of a first day without sales, or of a typed zero, finite. */
+const LEAST_START = 0.3;
+
+/** Lives through a store's days in order. Each day can be forecast, and then learned from. */
+export class Forecaster {
+  readonly #store: Store;
+  readonly #footfall = new Footfall();
+  readonly #absenceOdds = new AbsenceOdds();
+  readonly #storeScatter = new Scatter(STORE_SCATTER);
+  /** One for each weekday, and one for special days. */
+  readonly #dayScatters = Array.from({ length: 8 }, () => new Scatter(WEEKDAY_SCATTER));
+  /** An item has a model from its first day of sales on. */
+  readonly #models: (ItemModel | undefined)[];
+  #started = false;
+  #day: number;
+
+  /** Learns from every day before `day`, which becomes today. */
+  constructor(store: Store, day: number) {
+    this.#store = store;
+    this.#models = store.items.map(() => undefined);
+    this.#day = Math.min(day, 0);
+    while (this.#day < day) {
+      this.learn();
+      this.passDay();
+    }
+  }
+
+  passDay(): void {
+    this.#day++;
+    if (this.#started) this.#footfall.passDay();
+    for (const model of this.#models) model?.rate.passDay();
+  }
+
+  /** Today's demand for each item, or null where it is not offered. */
+  forecast(): (Demand | null)[] {
+    if (openShareOn(this.#store, this.#day) === 0) return this.#models.map(() => null);
+    const morning = this.#morning();
+    return this.#store.items.map((item, index) => {
+      if (!isOffered(this.#store, item, this.#day)) return null;
+      return this.#modelOf(index, morning)?.forecast(morning) ?? NO_DEMAND;
+    });
+  }
+
+  /** What makes today's demand for each item differ from a usual day's. */
+  explain(): Cause[][] {
+    if (openShareOn(this.#store, this.#day) === 0) return this.#models.map(() => []);
+    const morning = this.#morning();
+    const stages = stagesOf(situationOn(this.#store, this.#day)).map(({ situation, ...cause }) => {
+      const day = featuresOf(situation);
+      return { cause, values: new ViewValues(day), busyness: this.#footfall.expect(day) };
+    });
+    return this.#store.items.map((item, index) => {
+      const model = this.#modelOf(index, morning);
+      if (!model) return [{ kind: "no-history", factor: 1 }];
+      const rates = stages.map(
+        ({ values, busyness }) =>
+          values.day.exposure * Math.exp(model.rate.expect(values, busyness)),
+      );
+      const causes = stages.map(({ cause }, stage) => ({
+        ...cause,
+        factor: rates[stage]! / (rates[stage - 1] ?? rates[stage]!),
+      }));
+      return this.#models[index] ? causes : [startingCause(item), ...causes.slice(1)];
+    });
+  }
+
+  /** Takes in today's sales. Returns each item's estimated demand, or NaN if nothing is known. */
+  learn(): Float64Array {
+    const { items } = this.#store;
+    const day = this.#day;
+    const demands = new Float64Array(items.length).fill(NaN);
+    const known = [...items.keys()].filter((index) => this.#hasSales(items[index]!));
+    if (known.length === 0 || !isTelling(this.#store, day)) return demands;
+
+    const morning = this.#morning();
+    const sales: (Sales & { index: number; model: ItemModel })[] = [];
+    const firstSales: number[] = [];
+    for (const index of known) {
+      const sold = Math.max(items[index]!.sold[day]!, 0);
+      const soldOut = soldOutAt(items[index]!, day, sold);
+      const model = this.#modelOf(index, morning);
+      if (sold === 0 && soldOut !== undefined) {
+        model?.absences.recordUntried(morning.values.day.weekday);
+      } else if (model) {
+        sales.push({ index, model, sold, soldOutAt: soldOut, counts: model.forecast(morning) });
+      } else {
+        demands[index] = sold;
+        firstSales.push(index);
+      }
+    }
+
+    const evidence = evidenceFrom(sales, morning.busyness.variance);
+    const models = sales.map(({ model }) => model);
+    const takings = takingsOf(models, evidence, morning.values.day.exposure);
+    const outcome =
+      takings.expected > 0
+        ? this.#footfall.learn(morning.values.day, morning.busyness, takings)
+        : morning.busyness;
+    sales.forEach(({ index, model }, position) => {
+      model.learn(morning, outcome, evidence[position]!);
+      this.#models[index] = model;
+      demands[index] = evidence[position]!.units;
+    });
+    for (const index of firstSales) {
+      this.#models[index] = this.#fromFirstSale(demands[index]!, morning, outcome);
+    }
+    this.#started = true;
+    return demands;
+  }
+
+  #hasSales(item: Item): boolean {
+    return Number.isFinite(item.sold[this.#day]) && isOffered(this.#store, item, this.#day);
+  }
+
+  #morning(): Morning {
+    const day = featuresOf(situationOn(this.#store, this.#day));
+    return {
+      values: new ViewValues(day),
+      busyness: this.#footfall.forecast(day),
+      absenceOdds: this.#absenceOdds,
+      storeScatter: this.#storeScatter,
+      dayScatter: this.#dayScatters[day.special ? 7 : day.weekday]!,
+    };
+  }
+
+  /** The item's model, or one made from what the owner said of a new item, or none. */
+  #modelOf(index: number, { busyness }: Morning): ItemModel | undefined {
+    const { items } = this.#store;
+    const { start } = items[index]!;
+    if (this.#models[index] || !start) return this.#models[index];
+    const startingAt = (units: number) =>
+      new ItemRate(Math.max(units, LEAST_START), START_SPREAD, this.#footfall, busyness.trend);
+    if ("quantity" in start) return new ItemModel(startingAt(start.quantity));
+
+    const likeness = this.#models[items.findIndex(({ id }) => id === start.sellsLike)];
+    if (!likeness) return undefined;
+    const rate = startingAt(1);
+    rate.imitate(likeness.rate);
+    return new ItemModel(rate);
+  }
+
+  #fromFirstSale(units: number, { values }: Morning, outcome: Busyness): ItemModel {
+    const lift = values.day.exposure * Math.exp(outcome.total - outcome.trend);
+    const usual = Math.max(units, LEAST_START) / lift;
+    const rate = new ItemRate(usual, FIRST_SALE_SPREAD, this.#footfall, outcome.trend);
+    const model = new ItemModel(rate);
+    rate.learn(values, outcome, { units, weight: 1 / model.unitsPerPurchase, certainty: 1 });
+    return model;
+  }
+}
+
+function startingCause({ start }: Item): Cause {
+  return start && "sellsLike" in start
+    ? { kind: "sells-like", name: start.sellsLike, factor: 1 }
+    : { kind: "starting-quantity", factor: 1 };
+}
