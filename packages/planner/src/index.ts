@@ -1,4 +1,5 @@
 // The input, and who decides what: store.ts. Sheets: planDays. Scorecards: replay.
+export { type Stance, STANCES } from "@daybake/core/stances";
 export { type Demand, likelyRange } from "./demand.ts";
 export { hintFactor } from "./hints.ts";
 export { evenPace, paceOf, shareBefore, shareWithin, tradePassed } from "./pace.ts";
@@ -9,6 +10,5 @@ export { termsForServiceLevel } from "./quantity.ts";
 export type { Reason, ReasonKind } from "./reasons.ts";
 export { type ItemReplay, replay, type Walker, walkForward } from "./replay.ts";
 export { looksSoldOut, missedUnits, type SellOut } from "./sell-outs.ts";
-export { STANCES } from "./store.ts";
 export type { CalendarDay, Direction, Hint, Item, LocalEvent } from "./store.ts";
-export type { Stance, Store, Terms } from "./store.ts";
+export type { Store, Terms } from "./store.ts";

@@ -1,5 +1,6 @@
+import type { Stance } from "@daybake/core/stances";
 import { type Demand, mostUnitsWhere } from "./demand.ts";
-import type { Stance, Terms } from "./store.ts";
+import type { Terms } from "./store.ts";
 
 /** Ingredients as a share of price, where an item's cost is unknown. */
 export const ASSUMED_COST_SHARE = 0.3;

@@ -1,8 +1,9 @@
 import { type DayRange, daysBetween } from "@daybake/core/days";
+import { type Stance, STANCES } from "@daybake/core/stances";
 import type { Demand } from "./demand.ts";
 import { Forecaster } from "./forecast/forecaster.ts";
 import { chooseQuantity } from "./quantity.ts";
-import { type Stance, STANCES, type Store } from "./store.ts";
+import type { Store } from "./store.ts";
 
 export interface Walker {
   /**

@@ -1,4 +1,5 @@
 import type { Day } from "@daybake/core/days";
+import type { Stance } from "@daybake/core/stances";
 
 /**
  * All that the planner knows of one store. Arrays run by day index: `calendar[i]` and `sold[i]`
@@ -75,9 +76,6 @@ export interface Item {
   /** Stands in for a new item's history, and fades as its own sales arrive. */
   start?: { quantity: number } | { sellsLike: string };
 }
-
-export const STANCES = ["less-waste", "balanced", "fewer-sell-outs"] as const;
-export type Stance = (typeof STANCES)[number];
 
 /** What turns demand into a quantity. `{}` is a same-day item, made singly, of unknown cost. */
 export interface Terms {

@@ -28,8 +28,13 @@ export const FIRST_WEEKDAY = 2;
 /** A surprise counts for at most this many standard deviations, so a freak order moves little. */
 const LARGEST_SURPRISE = 2;
 
-/** Beyond this many, twice running or on one weekday twice running, something has changed. */
-const REPEATED_SURPRISE = 2.5;
+/**
+ * Surprises are summed, each keeping this share of the sum before it: over all days, and over each
+ * weekday. A sum beyond the limit is a change and not luck. One surprise alone cannot reach it.
+ */
+const RUN_KEPT = 0.75;
+const RUN_LIMIT = 6.8;
+const LARGEST_IN_RUN = 4;
 
 /** Beyond this many on a major occasion, the occasion is the cause. */
 const OCCASION_SURPRISE = 4;
@@ -60,8 +65,8 @@ export class Filter {
   readonly #moving: { index: number; drift: number; kept: number }[];
   readonly #occasions = new Map<string, Belief>();
   readonly #occasionShare: { spread: number; mean: number };
-  /** Large surprises, else 0: the last on each weekday, then the last of all. */
-  readonly #surprises = new Float64Array(8);
+  /** The running sums of surprises: one for each weekday, then that of all days. */
+  readonly #runs = new Float64Array(8);
 
   /** `occasionShare` scales what is first believed of each occasion. */
   constructor(terms: readonly Term[], occasionShare = { spread: 1, mean: 1 }) {
@@ -149,23 +154,22 @@ export class Filter {
 
   /** Loosens the one term that would explain a surprise too great, or too persistent, for chance. */
   #allowForChange(step: Step, occasions: readonly Occasion[], weekday: number): boolean {
-    const size = Math.abs(step.surprise);
-    const error = size > REPEATED_SURPRISE ? step.shift / step.trust : 0;
-    const twiceRunning = error * this.#surprises[7]!;
-    const twiceOnWeekday = error * this.#surprises[weekday]!;
-    const occasion = error === 0 ? undefined : occasions.find(({ major }) => major);
-    this.#surprises[7] = this.#surprises[weekday] = occasion ? 0 : error;
-
+    const allowance = () => CHANGE_ALLOWED * Math.min((step.shift / step.trust) ** 2, MOST_VARIANCE);
+    const occasion = occasions.find(({ major }) => major);
     if (occasion) {
-      if (size < OCCASION_SURPRISE) return false;
-      this.#beliefIn(occasion).variance += CHANGE_ALLOWED * Math.min(error ** 2, MOST_VARIANCE);
-    } else if (twiceRunning > 0) {
-      this.widen(LEVEL, CHANGE_ALLOWED * Math.min(twiceRunning, MOST_VARIANCE));
-    } else if (twiceOnWeekday > 0) {
-      this.widen(FIRST_WEEKDAY + weekday, CHANGE_ALLOWED * Math.min(twiceOnWeekday, MOST_VARIANCE));
-    } else {
-      return false;
+      if (Math.abs(step.surprise) < OCCASION_SURPRISE) return false;
+      this.#beliefIn(occasion).variance += allowance();
+      return true;
     }
+
+    const surprise = Math.min(Math.max(step.surprise, -LARGEST_IN_RUN), LARGEST_IN_RUN);
+    const runs = this.#runs;
+    runs[7] = RUN_KEPT * runs[7]! + surprise;
+    runs[weekday] = RUN_KEPT * runs[weekday]! + surprise;
+    const direction = Math.sign(surprise);
+    if (direction * runs[7] > RUN_LIMIT) this.widen(LEVEL, allowance());
+    else if (direction * runs[weekday] > RUN_LIMIT) this.widen(FIRST_WEEKDAY + weekday, allowance());
+    else return false;
     return true;
   }
 

@@ -1,5 +1,6 @@
 import { type Demand, NO_DEMAND } from "../demand.ts";
 import type { Cause } from "../reasons.ts";
+import { missedUnits } from "../sell-outs.ts";
 import { isOffered, type Item, openShareOn, type Store } from "../store.ts";
 import { AbsenceOdds } from "./absence.ts";
 import { stagesOf } from "./causes.ts";
@@ -17,6 +18,9 @@ import { ViewValues } from "./views.ts";
 /** How far off, on the log scale, a typed quantity or a likeness may be, and one day's sales. */
 const START_SPREAD = 0.3;
 const FIRST_SALE_SPREAD = 1;
+
+/** An item that is wanted but has never been made starts here, and finds its level by selling out. */
+const BLIND_GUESS = 2;
 
 /** Keeps the log of a first day without sales, or of a typed zero, finite. */
 const LEAST_START = 0.3;
@@ -101,10 +105,12 @@ export class Forecaster {
       const model = this.#modelOf(index, morning);
       if (sold === 0 && soldOut !== undefined) {
         model?.absences.recordUntried(morning.values.day.weekday);
+        if (!model) this.#models[index] = this.#startingAt(BLIND_GUESS, FIRST_SALE_SPREAD, morning);
       } else if (model) {
         sales.push({ index, model, sold, soldOutAt: soldOut, counts: model.forecast(morning) });
       } else {
-        demands[index] = sold;
+        const missed = soldOut === undefined ? 0 : missedUnits({ sold, tradePassed: soldOut });
+        demands[index] = sold + missed;
         firstSales.push(index);
       }
     }
@@ -144,19 +150,22 @@ export class Forecaster {
   }
 
   /** The item's model, or one made from what the owner said of a new item, or none. */
-  #modelOf(index: number, { busyness }: Morning): ItemModel | undefined {
+  #modelOf(index: number, morning: Morning): ItemModel | undefined {
     const { items } = this.#store;
     const { start } = items[index]!;
     if (this.#models[index] || !start) return this.#models[index];
-    const startingAt = (units: number) =>
-      new ItemRate(Math.max(units, LEAST_START), START_SPREAD, this.#footfall, busyness.trend);
-    if ("quantity" in start) return new ItemModel(startingAt(start.quantity));
+    if ("quantity" in start) return this.#startingAt(start.quantity, START_SPREAD, morning);
 
     const likeness = this.#models[items.findIndex(({ id }) => id === start.sellsLike)];
     if (!likeness) return undefined;
-    const rate = startingAt(1);
-    rate.imitate(likeness.rate);
-    return new ItemModel(rate);
+    const model = this.#startingAt(1, START_SPREAD, morning);
+    model.rate.imitate(likeness.rate);
+    return model;
+  }
+
+  #startingAt(units: number, spread: number, { busyness }: Morning): ItemModel {
+    const usual = Math.max(units, LEAST_START);
+    return new ItemModel(new ItemRate(usual, spread, this.#footfall, busyness.trend));
   }
 
   #fromFirstSale(units: number, { values }: Morning, outcome: Busyness): ItemModel {
