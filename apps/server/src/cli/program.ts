@@ -10,6 +10,7 @@ const COMMANDS = new Map<string, () => Promise<CommandFile>>([
   ["serve", () => import("./serve.ts")],
   ["store", () => import("./store.ts")],
   ["support", () => import("./support.ts")],
+  ["backtest", () => import("./backtest.ts")],
   ["backup", () => import("./backup.ts")],
   ["restore", () => import("./restore.ts")],
   ["unlock", () => import("./unlock.ts")],

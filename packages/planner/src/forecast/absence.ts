@@ -16,6 +16,7 @@ const PRIOR_WEIGHTS = {
   busyStore: -1,
 };
 const WEIGHT_VARIANCE = 0.33;
+const LONGEST_STEP = 0.5;
 
 /** The share of each new day in the memories of absence. */
 const FORGETTING = { lately: 0.3, thisWeekday: 0.35, everSo: 0.03 };
@@ -89,7 +90,8 @@ export class Absences {
 export class AbsenceOdds {
   readonly #weights = Float64Array.from(Object.values(PRIOR_WEIGHTS));
   readonly #covariance = new Float64Array(SIGNS * SIGNS);
-  readonly #gain = new Float64Array(SIGNS);
+  readonly #gradient = new Float64Array(SIGNS);
+  readonly #product = new Float64Array(SIGNS);
 
   constructor() {
     for (let i = 0; i < SIGNS; i++) this.#covariance[i * SIGNS + i] = WEIGHT_VARIANCE;
@@ -101,21 +103,35 @@ export class AbsenceOdds {
     return 1 / (1 + Math.exp(-logOdds));
   }
 
+  /** Notes one item's day. The weights wait for `endDay`, so the items' order does not matter. */
   learn(signs: Float64Array, absent: number): void {
     const chance = this.chance(signs);
-    const covariance = this.#covariance;
-    const gain = this.#gain.fill(0);
+    const gain = this.#covarianceTimes(signs);
     let variance = 0;
-    for (let i = 0; i < SIGNS; i++) {
-      for (let j = 0; j < SIGNS; j++) gain[i]! += covariance[i * SIGNS + j]! * signs[j]!;
-      variance += gain[i]! * signs[i]!;
-    }
+    for (let i = 0; i < SIGNS; i++) variance += gain[i]! * signs[i]!;
     const information = chance * (1 - chance);
-    const damping = 1 / (1 + information * variance);
+    const shrink = information / (1 + information * variance);
     for (let i = 0; i < SIGNS; i++) {
-      this.#weights[i]! += damping * gain[i]! * (absent - chance);
-      const row = damping * information * gain[i]!;
-      for (let j = 0; j < SIGNS; j++) covariance[i * SIGNS + j]! -= row * gain[j]!;
+      this.#gradient[i]! += signs[i]! * (absent - chance);
+      const row = shrink * gain[i]!;
+      for (let j = 0; j < SIGNS; j++) this.#covariance[i * SIGNS + j]! -= row * gain[j]!;
     }
+  }
+
+  /** A day on which many items vanish at once is one surprise, so the step is bounded. */
+  endDay(): void {
+    const step = this.#covarianceTimes(this.#gradient);
+    const share = Math.min(LONGEST_STEP / Math.hypot(...step), 1);
+    for (let i = 0; i < SIGNS; i++) this.#weights[i]! += share * step[i]!;
+    this.#gradient.fill(0);
+  }
+
+  #covarianceTimes(vector: Float64Array): Float64Array {
+    for (let i = 0; i < SIGNS; i++) {
+      let sum = 0;
+      for (let j = 0; j < SIGNS; j++) sum += this.#covariance[i * SIGNS + j]! * vector[j]!;
+      this.#product[i] = sum;
+    }
+    return this.#product;
   }
 }

@@ -90,7 +90,8 @@ export function featuresOf(situation: Situation): Features {
     school: Number(situation.schoolHoliday ?? false),
     reopening: Number(situation.reopening ?? false),
     warmth: Math.min(Math.max((situation.warmth ?? 0) / WARMTH_STEP, -3), 3),
-    wetness: situation.rain === undefined ? 0 : Math.log1p(situation.rain) - USUAL_WETNESS,
+    wetness:
+      situation.rain === undefined ? 0 : Math.log1p(Math.max(situation.rain, 0)) - USUAL_WETNESS,
     recent: Number(situation.recent ?? false),
     season,
     waves: [Math.sin(angle), Math.cos(angle), Math.sin(2 * angle), Math.cos(2 * angle)],

@@ -154,7 +154,8 @@ export class Filter {
 
   /** Loosens the one term that would explain a surprise too great, or too persistent, for chance. */
   #allowForChange(step: Step, occasions: readonly Occasion[], weekday: number): boolean {
-    const allowance = () => CHANGE_ALLOWED * Math.min((step.shift / step.trust) ** 2, MOST_VARIANCE);
+    const allowance = () =>
+      CHANGE_ALLOWED * Math.min((step.shift / step.trust) ** 2, MOST_VARIANCE);
     const occasion = occasions.find(({ major }) => major);
     if (occasion) {
       if (Math.abs(step.surprise) < OCCASION_SURPRISE) return false;
@@ -168,7 +169,8 @@ export class Filter {
     runs[weekday] = RUN_KEPT * runs[weekday]! + surprise;
     const direction = Math.sign(surprise);
     if (direction * runs[7] > RUN_LIMIT) this.widen(LEVEL, allowance());
-    else if (direction * runs[weekday] > RUN_LIMIT) this.widen(FIRST_WEEKDAY + weekday, allowance());
+    else if (direction * runs[weekday] > RUN_LIMIT)
+      this.widen(FIRST_WEEKDAY + weekday, allowance());
     else return false;
     return true;
   }

@@ -130,6 +130,7 @@ export class Forecaster {
     for (const index of firstSales) {
       this.#models[index] = this.#fromFirstSale(demands[index]!, morning, outcome);
     }
+    this.#absenceOdds.endDay();
     this.#started = true;
     return demands;
   }

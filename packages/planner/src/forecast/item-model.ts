@@ -25,8 +25,8 @@ const LARGEST_SQUARED_ERROR = 7;
 const BENEFIT_OF_DOUBT = 0.1;
 
 const ITEM_SCATTER = { priorDays: 10, forgetting: 0.005 };
-export const STORE_SCATTER = { priorDays: 10, forgetting: 0.001 };
-export const WEEKDAY_SCATTER = { priorDays: 40, forgetting: 0.001 };
+export const STORE_SCATTER = { priorDays: 10, forgetting: 0 };
+export const WEEKDAY_SCATTER = { priorDays: 40, forgetting: 0 };
 
 /** Below this rate, counting noise hides how erratic a kind of day is. */
 const TELLING_RATE = 10;
