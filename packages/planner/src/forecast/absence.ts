@@ -7,11 +7,12 @@
 /** The regression's weights before any sales, in the order of `Absences.signs`. */
 const PRIOR_WEIGHTS = {
   constant: -4,
-  yesterday: 1.5,
-  lately: 2.5,
-  thisWeekday: 3.5,
-  everSo: 2,
-  everAtAll: 0.5,
+  thisWeekday: 4.5,
+  thisWeekdayAtAll: 1,
+  anyDayAtAll: 1.5,
+  yesterday: 1,
+  lately: 1.5,
+  sinceLastSale: 0.8,
   rate: -0.3,
   busyStore: -1,
 };
@@ -19,7 +20,7 @@ const WEIGHT_VARIANCE = 0.33;
 const LONGEST_STEP = 0.5;
 
 /** The share of each new day in the memories of absence. */
-const FORGETTING = { lately: 0.3, thisWeekday: 0.35, everSo: 0.03 };
+const FORGETTING = { lately: 0.3, thisWeekday: 0.35, anyDay: 0.03 };
 
 /** After this many days without a sale an item was away, not skipping days. */
 const DAYS_AWAY = 7;
@@ -33,17 +34,24 @@ const KEPT_UNTRIED = 0.85;
 /** An item that nobody could buy for this many days is made again, to see whether it sells. */
 const DAYS_BEFORE_TRIAL = 7;
 
+/** Unexpected absences in a row tell more up to this many. */
+const LONGEST_RUN = 5;
+
 const SIGNS = Object.keys(PRIOR_WEIGHTS).length;
-const [YESTERDAY, LATELY, EVER_SO] = [7, 8, 9];
+const ANY_DAY = 7;
 
 /** One item's record of absence. */
 export class Absences {
-  /** Each weekday's memory, then yesterday's, the recent and the long one. */
-  readonly #memory = new Float64Array(10);
-  readonly #memoryAtLastSale = new Float64Array(10);
-  readonly #signs = new Float64Array(SIGNS);
+  /** How often it has been absent: on each weekday, then on any day. */
+  readonly #habit = new Float64Array(8);
+  readonly #habitAtLastSale = new Float64Array(8);
+  /** These three count absence beyond the weekday's habit. */
+  #yesterday = 0;
+  #lately = 0;
+  #sinceLastSale = 0;
   #daysUnsold = 0;
   #daysUntried = 0;
+  readonly #signs = new Float64Array(SIGNS);
 
   get dueForTrial(): boolean {
     return this.#daysUntried >= DAYS_BEFORE_TRIAL;
@@ -51,37 +59,46 @@ export class Absences {
 
   /** The result is overwritten by the next call. */
   signs(weekday: number, logRate: number, busyStore: number): Float64Array {
-    const memory = this.#memory;
     const signs = this.#signs;
     signs[0] = 1;
-    signs[1] = memory[YESTERDAY]!;
-    signs[2] = memory[LATELY]!;
-    signs[3] = memory[weekday]!;
-    signs[4] = memory[EVER_SO]!;
-    signs[5] = Math.sqrt(memory[EVER_SO]!);
-    signs[6] = Math.min(Math.max(logRate, 0), 4.5) - 1.5;
-    signs[7] = busyStore;
+    signs[1] = this.#habit[weekday]!;
+    signs[2] = Math.sqrt(this.#habit[weekday]!);
+    signs[3] = Math.sqrt(this.#habit[ANY_DAY]!);
+    signs[4] = this.#yesterday;
+    signs[5] = this.#lately;
+    signs[6] = Math.min(this.#sinceLastSale, LONGEST_RUN);
+    signs[7] = Math.min(Math.max(logRate, 0), 4.5) - 1.5;
+    signs[8] = busyStore;
     return signs;
   }
 
   /** `absent` is the chance, given the day's sales, that the item was not to be had. */
   record(weekday: number, units: number, absent: number): void {
-    const memory = this.#memory;
+    const habit = this.#habit;
     if (units > 0 && this.#daysUnsold >= DAYS_AWAY) {
       const back = 1 - Math.exp(-units / UNITS_TO_BE_BACK);
-      this.#memoryAtLastSale.forEach((before, i) => (memory[i]! += back * (before - memory[i]!)));
+      this.#habitAtLastSale.forEach((before, i) => (habit[i]! += back * (before - habit[i]!)));
     }
-    memory[YESTERDAY] = absent;
-    memory[LATELY]! += FORGETTING.lately * (absent - memory[LATELY]!);
-    memory[EVER_SO]! += FORGETTING.everSo * (absent - memory[EVER_SO]!);
-    memory[weekday]! += FORGETTING.thisWeekday * (absent - memory[weekday]!);
-    if (units > 0) this.#memoryAtLastSale.set(memory);
-    this.#daysUnsold = units > 0 ? 0 : this.#daysUnsold + 1;
+    const unexpected = absent - habit[weekday]!;
+    this.#yesterday = unexpected;
+    this.#lately += FORGETTING.lately * (unexpected - this.#lately);
+    habit[weekday]! += FORGETTING.thisWeekday * unexpected;
+    habit[ANY_DAY]! += FORGETTING.anyDay * (absent - habit[ANY_DAY]!);
     this.#daysUntried = 0;
+    if (units > 0) {
+      this.#habitAtLastSale.set(habit);
+      this.#daysUnsold = this.#sinceLastSale = 0;
+    } else {
+      this.#daysUnsold++;
+      this.#sinceLastSale += Math.max(unexpected, 0);
+    }
   }
 
   recordUntried(weekday: number): void {
-    for (const i of [weekday, YESTERDAY, LATELY]) this.#memory[i]! *= KEPT_UNTRIED;
+    this.#habit[weekday]! *= KEPT_UNTRIED;
+    this.#yesterday *= KEPT_UNTRIED;
+    this.#lately *= KEPT_UNTRIED;
+    this.#sinceLastSale *= KEPT_UNTRIED;
     this.#daysUntried++;
   }
 }

@@ -18,6 +18,9 @@ const SPECIAL_DAY_SPREAD = 0.1;
 /** A hint, or the share of a partly open day, may be off by this share of its own effect. */
 const DOUBT_IN_STATED_EFFECTS = 0.5;
 
+/** Keeps the log of a day that is open for a moment finite. */
+const LEAST_OPEN_SHARE = 0.01;
+
 /** A situation as numbers. Flags are 0 or 1. */
 export interface Features {
   weekday: number;
@@ -72,7 +75,7 @@ export function featuresOf(situation: Situation): Features {
   const special = eve || bridge || longWeekend || occasions.some(({ major }) => major);
   const season = situation.season - Math.floor(situation.season);
   const angle = 2 * Math.PI * season;
-  const exposure = hintFactor * openShare;
+  const exposure = hintFactor * Math.max(openShare, LEAST_OPEN_SHARE);
   const statedDoubt = DOUBT_IN_STATED_EFFECTS * Math.min(Math.abs(Math.log(exposure)), 0.5);
   return {
     weekday,

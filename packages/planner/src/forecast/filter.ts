@@ -25,8 +25,11 @@ export interface Observation {
 export const LEVEL = 0;
 export const FIRST_WEEKDAY = 2;
 
-/** A surprise counts for at most this many standard deviations, so a freak order moves little. */
+/** A surprise counts for at most this many standard deviations. */
 const LARGEST_SURPRISE = 2;
+
+/** Beyond this many, the larger a surprise is, the less it counts. */
+const FREAK = 5;
 
 /**
  * Surprises are summed, each keeping this share of the sum before it: over all days, and over each
@@ -134,7 +137,8 @@ export class Filter {
       step = gammaStep(observation, variance);
     }
 
-    const weight = Math.min(LARGEST_SURPRISE / Math.abs(step.surprise), 1) / variance;
+    const size = Math.abs(step.surprise);
+    const weight = (Math.min(LARGEST_SURPRISE / size, 1) * Math.min(FREAK / size, 1)) / variance;
     const shift = weight * step.shift;
     const shrink = weight * step.trust * observation.certainty;
     const covariance = this.#covariance;

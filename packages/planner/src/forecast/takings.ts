@@ -5,7 +5,10 @@ import type { Evidence, ItemModel } from "./item-model.ts";
 const ITEM_NOISE = 0.05;
 
 /** No item counts for more than this many standard deviations above the others' pace. */
-const FREAK_ORDER = 3;
+const MOST_AHEAD = 3;
+
+/** One that sold this many times more even than that had a freak order, and has no say. */
+const FREAK_ORDER = 2;
 
 /** Each round lets the pace rise by about half, so a day on which everything trebles is seen. */
 const ROUNDS = 4;
@@ -25,14 +28,18 @@ export function takingsOf(
     const weight = model.presence(units) / noise;
     expected += weight * rate;
     doubtful += weight * rate * doubt;
-    return { units, weight, most: rate + FREAK_ORDER * Math.sqrt(model.counts.variance) + 1 };
+    return { units, weight, rate, most: rate + MOST_AHEAD * Math.sqrt(model.counts.variance) + 1 };
   });
 
   let seen = expected;
+  let pace = 1;
   for (let round = 0; round < ROUNDS; round++) {
-    const pace = Math.max(seen / expected, 1);
+    pace = Math.max(seen / expected, 1);
     seen = 0;
     for (const { units, weight, most } of parts) seen += weight * Math.min(units, pace * most);
+  }
+  for (const { units, weight, rate, most } of parts) {
+    if (units > FREAK_ORDER * pace * most) seen -= weight * pace * (most - rate);
   }
   return { seen, expected, certainty: 1 - (doubtful / expected) ** 2 };
 }
