@@ -14,6 +14,10 @@ const SLOW_SELLER = { levelDrift: 0.05, weekdayDrift: 0.012 };
 /** Added to each day's units, so that a run of zeros leads to a small rate and not to none. */
 const LEAST_UNITS = 0.06;
 
+/** However wild the history, a rate stays between this and a multiple of the item's best day. */
+const LEAST_RATE = 0.001;
+const MOST_OVER_BEST = 4;
+
 /** The usual rate follows sales over about this many days. */
 const DAYS_OF_USUAL_RATE = 20;
 
@@ -38,11 +42,12 @@ export class ItemRate {
   readonly logRates = new Float64Array(VIEWS.length);
   #firstTrend: number;
   #usualRate: number;
+  #bestDay: number;
 
   /** Starts from `usualRate` units on an average day, give or take `spread` on the log scale. */
   constructor(usualRate: number, spread: number, footfall: Footfall, trend: number) {
     this.#firstTrend = trend;
-    this.#usualRate = usualRate;
+    this.#usualRate = this.#bestDay = usualRate;
     this.#filters.forEach((filter, view) => {
       filter.widen(LEVEL, spread ** 2);
       filter.means[LEVEL] = Math.log(usualRate) - (VIEWS[view]!.ofStore ? trend : 0);
@@ -58,6 +63,7 @@ export class ItemRate {
     this.#filters.forEach((filter, view) => filter.means.set(other.#filters[view]!.means));
     this.#firstTrend = other.#firstTrend;
     this.#usualRate = other.#usualRate;
+    this.#bestDay = other.#bestDay;
   }
 
   passDay(): void {
@@ -80,7 +86,7 @@ export class ItemRate {
       this.logRates[view] = this.#logRate(view, values, busyness);
       blended += this.#blend.weights[view]! * this.logRates[view]!;
     }
-    return blended;
+    return Math.min(Math.max(blended, Math.log(LEAST_RATE)), Math.log(MOST_OVER_BEST * (this.#bestDay + 1)));
   }
 
   /** The variance of the item's log share of the store's trade. */
@@ -102,6 +108,7 @@ export class ItemRate {
       );
     }
     this.#blend.reweigh();
+    this.#bestDay = Math.max(this.#bestDay, units / exposure);
     this.#usualRate += (weight * (units / exposure - this.#usualRate)) / DAYS_OF_USUAL_RATE;
   }
 

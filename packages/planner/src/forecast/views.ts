@@ -43,6 +43,13 @@ const SHARE_EFFECTS: Effect[] = [
  */
 const FOLLOWING: Term[] = [{ spread: 0.45 }, { spread: 0.3 }, { spread: 0.12 }];
 
+/** Beyond this change in the store, about fourfold, every item follows one to one. */
+const MOST_FOLLOWED = 1.4;
+
+function followed(change: number): number {
+  return Math.min(Math.max(change, -MOST_FOLLOWED), MOST_FOLLOWED);
+}
+
 /** One way to model an item's log demand. */
 export interface View {
   terms: Term[];
@@ -118,9 +125,9 @@ export class ViewValues {
   /** The result is overwritten by the next call. */
   share(trend: number, restOfDay: number): Float64Array {
     const first = STEADY_EFFECTS.length;
-    this.#share[first] = trend;
-    this.#share[first + 1] = trend * this.day.dayOff;
-    this.#share[first + 2] = restOfDay;
+    this.#share[first] = followed(trend);
+    this.#share[first + 1] = followed(trend) * this.day.dayOff;
+    this.#share[first + 2] = followed(restOfDay);
     return this.#share;
   }
 }
