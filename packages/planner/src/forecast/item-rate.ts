@@ -86,7 +86,10 @@ export class ItemRate {
       this.logRates[view] = this.#logRate(view, values, busyness);
       blended += this.#blend.weights[view]! * this.logRates[view]!;
     }
-    return Math.min(Math.max(blended, Math.log(LEAST_RATE)), Math.log(MOST_OVER_BEST * (this.#bestDay + 1)));
+    return Math.min(
+      Math.max(blended, Math.log(LEAST_RATE)),
+      Math.log(MOST_OVER_BEST * (this.#bestDay + 1)),
+    );
   }
 
   /** The variance of the item's log share of the store's trade. */
