@@ -6,9 +6,9 @@
 
 /** The regression's weights before any sales, in the order of `Absences.signs`. */
 const PRIOR_WEIGHTS = {
-  constant: -4,
+  constant: -4.8,
   thisWeekday: 4.5,
-  thisWeekdayAtAll: 1,
+  thisWeekdayAtAll: 0.67,
   anyDayAtAll: 1.5,
   yesterday: 1,
   lately: 1.5,
@@ -20,7 +20,7 @@ const WEIGHT_VARIANCE = 0.33;
 const LONGEST_STEP = 0.5;
 
 /** The share of each new day in the memories of absence. */
-const FORGETTING = { lately: 0.3, thisWeekday: 0.35, anyDay: 0.03 };
+const FORGETTING = { lately: 0.44, thisWeekday: 0.35, anyDay: 0.03 };
 
 /** After this many days without a sale an item was away, not skipping days. */
 const DAYS_AWAY = 7;

@@ -45,28 +45,32 @@ export function baseEffects(settings: BaseSettings): Effect[] {
  */
 export const CALENDAR_EFFECTS: Effect[] = [
   { spread: 0.17, of: (day) => day.holiday * (1 - day.weekend) },
-  { spread: 0.17, of: (day) => day.holiday * day.weekend },
   { spread: 0.1, of: (day) => day.eve },
-  { spread: 0.055, of: (day) => day.twoDaysBefore },
-  { spread: 0.055, of: (day) => day.dayAfter },
   { spread: 0.2, of: (day) => day.bridge },
-  { spread: 0.14, of: (day) => day.longWeekend * day.saturday },
-  { spread: 0.14, of: (day) => day.longWeekend * day.sunday },
   { spread: 0.06, of: (day) => day.school },
   { spread: 0.055, of: (day) => day.school * day.weekend },
-  { spread: 0.05, of: (day) => day.reopening },
   { spread: 0.02, of: (day) => day.warmth },
   { spread: 0.025, of: (day) => day.warmth * day.sunday },
-  { spread: 0.015, of: (day) => day.warmth * day.saturday },
   { spread: 0.015, mean: -0.01, of: (day) => day.wetness },
-  { spread: 0.012, of: (day) => day.wetness * day.sunday },
   // Weekends have seasons of their own.
   { spread: 0.03, of: (day) => day.waves[0] * day.sunday },
   { spread: 0.03, of: (day) => day.waves[1] * day.sunday },
-  { spread: 0.02, of: (day) => day.waves[2] * day.sunday },
-  { spread: 0.02, of: (day) => day.waves[3] * day.sunday },
   { spread: 0.03, of: (day) => day.waves[0] * day.saturday },
   { spread: 0.03, of: (day) => day.waves[1] * day.saturday },
+];
+
+/** Effects too rare or too small to make out in one item's sales. */
+export const FAINT_EFFECTS: Effect[] = [
+  { spread: 0.17, of: (day) => day.holiday * day.weekend },
+  { spread: 0.055, of: (day) => day.twoDaysBefore },
+  { spread: 0.055, of: (day) => day.dayAfter },
+  { spread: 0.14, of: (day) => day.longWeekend * day.saturday },
+  { spread: 0.14, of: (day) => day.longWeekend * day.sunday },
+  { spread: 0.05, of: (day) => day.reopening },
+  { spread: 0.015, of: (day) => day.warmth * day.saturday },
+  { spread: 0.012, of: (day) => day.wetness * day.sunday },
+  { spread: 0.02, of: (day) => day.waves[2] * day.sunday },
+  { spread: 0.02, of: (day) => day.waves[3] * day.sunday },
 ];
 
 /** A smooth yearly curve, whose half-yearly waves are believed smaller than its yearly ones. */

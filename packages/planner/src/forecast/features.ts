@@ -3,8 +3,8 @@ import { SATURDAY, type Situation, SUNDAY } from "./situation.ts";
 
 /** Until sales show otherwise, a day off trades this much like a Sunday, and so on. */
 const HOLIDAY_AS_SUNDAY = 0.7;
-const EVE_AS_SATURDAY = 0.4;
-const BRIDGE_AS_SATURDAY = 0.6;
+const EVE_AS_SATURDAY = 0.27;
+const BRIDGE_AS_SATURDAY = 0.83;
 
 /** Warmth counts in steps of this many °C, and no more than three of them. */
 const WARMTH_STEP = 4;
@@ -13,7 +13,7 @@ const WARMTH_STEP = 4;
 const USUAL_WETNESS = 0.6;
 
 /** Holidays and the days around them differ from year to year by this much more than others. */
-const SPECIAL_DAY_SPREAD = 0.1;
+const SPECIAL_DAY_SPREAD = 0.067;
 
 /** A hint, or the share of a partly open day, may be off by this share of its own effect. */
 const DOUBT_IN_STATED_EFFECTS = 0.5;

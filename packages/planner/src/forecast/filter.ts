@@ -1,3 +1,4 @@
+import { gammaStep, type Step, studentFit } from "./count-step.ts";
 import type { Occasion } from "./occasions.ts";
 
 /** One coefficient of a model of log demand, and what is believed of it before any sales. */
@@ -47,9 +48,6 @@ const CHANGE_ALLOWED = 0.3;
 
 /** No gap in sales makes a term less known than this variance: about threefold either way. */
 const MOST_VARIANCE = 1;
-
-/** The degrees of freedom of the Student's t by which a model's fit is scored. */
-const TAIL_WEIGHT = 5;
 
 interface Belief {
   mean: number;
@@ -129,9 +127,7 @@ export class Filter {
   learn(values: Float64Array, occasions: readonly Occasion[], observation: Observation): number {
     let variance = this.variance(values, occasions) + observation.noise;
     let step = gammaStep(observation, variance);
-    const fit =
-      -Math.log(variance / step.trust) / 2 -
-      ((TAIL_WEIGHT + 1) / 2) * Math.log1p(step.surprise ** 2 / TAIL_WEIGHT);
+    const fit = studentFit(step.surprise) - Math.log(variance / step.trust) / 2;
     if (this.#allowForChange(step, occasions, observation.weekday)) {
       variance = this.variance(values, occasions) + observation.noise;
       step = gammaStep(observation, variance);
@@ -143,10 +139,12 @@ export class Filter {
     const shrink = weight * step.trust * observation.certainty;
     const covariance = this.#covariance;
     const gain = this.#gain;
-    for (let i = 0, cell = 0; i < gain.length; i++) {
+    for (let i = 0; i < gain.length; i++) {
+      if (gain[i] === 0) continue;
       this.means[i]! += shift * gain[i]!;
       const row = shrink * gain[i]!;
-      for (let j = 0; j <= i; j++) covariance[cell++]! -= row * gain[j]!;
+      const start = rowStart(i);
+      for (let j = 0; j <= i; j++) covariance[start + j]! -= row * gain[j]!;
     }
     for (const occasion of occasions) {
       const belief = this.#beliefIn(occasion);
@@ -192,25 +190,4 @@ export class Filter {
 
 function rowStart(row: number): number {
   return (row * (row + 1)) >> 1;
-}
-
-export interface Step {
-  /** How far the day's log rate moves. */
-  shift: number;
-  /** The share of its variance that the count removes: near 1 for hundreds, near 0 for ones. */
-  trust: number;
-  /** The shift in standard deviations. */
-  surprise: number;
-}
-
-/** Updates a log rate of known variance with a Poisson count, by way of the conjugate gamma. */
-export function gammaStep(
-  { seen, expected }: Pick<Observation, "seen" | "expected">,
-  variance: number,
-): Step {
-  const priorCount = 1 / variance;
-  const shift = Math.log((priorCount + seen) / (priorCount + expected));
-  const count = (seen + expected) / 2;
-  const trust = count / (priorCount + count);
-  return { shift, trust, surprise: shift / Math.sqrt(variance * trust) };
 }

@@ -1,30 +1,40 @@
 import { Blend } from "./blend.ts";
-import { baseEffects, CALENDAR_EFFECTS, type Effect, valuesOf, yearlyWaves } from "./effects.ts";
+import { gammaStep } from "./count-step.ts";
+import { baseEffects, CALENDAR_EFFECTS, type Effect, FAINT_EFFECTS } from "./effects.ts";
+import { valuesOf, yearlyWaves } from "./effects.ts";
 import type { Features } from "./features.ts";
-import { Filter, gammaStep } from "./filter.ts";
+import { Filter } from "./filter.ts";
 
-/** The middle rival's terms, on the log scale. */
+/** On the log scale. A spread is the doubt before any sales, and a drift the change in a day. */
 const STORE = {
   levelSpread: 0.14,
   levelDrift: 0.007,
-  luckDrift: 0.022,
-  luckKept: 0.82,
+  luckDrift: 0.033,
+  luckKept: 0.89,
   weekdaySpread: 0.17,
   weekdayDrift: 0.002,
   weekendDrift: 0.02,
   weekendKept: 0.97,
   weekendInSeason: 0.22,
+  specialSpread: 0.08,
+  specialDrift: 0.05,
+  specialKept: 0.8,
   waveSpread: 0.055,
   knotSpread: 0.077,
-  dailyNoise: 0.045,
+  dailyNoise: 0.03,
 };
 
-/** A seaside shop swings with the year and the week's weather; one in a suburb barely moves. */
+/**
+ * Stores differ in how fast they change, how much the year moves them and how erratic one day is:
+ * a seaside shop and one in a suburb. Each rival is a filter with those settings multiplied.
+ */
 const RIVALS = [
-  { speed: 0.5, seasons: 0.45 },
-  { speed: 1, seasons: 0.45 },
-  { speed: 1, seasons: 2.2 },
-  { speed: 2, seasons: 2.2 },
+  { speed: 0.5, seasons: 0.45, noise: 1 },
+  { speed: 0.5, seasons: 0.45, noise: 3 },
+  { speed: 1, seasons: 0.45, noise: 1 },
+  { speed: 0.5, seasons: 2.2, noise: 3 },
+  { speed: 1, seasons: 2.2, noise: 1 },
+  { speed: 2, seasons: 2.2, noise: 1 },
 ];
 const BLEND = { memory: 0.99, sharpness: 0.6 };
 
@@ -60,7 +70,10 @@ export interface Takings {
 export class Footfall {
   readonly #effects: Effect[];
   readonly #filters: Filter[];
-  readonly #blend = new Blend([1, 1, 1, 1], BLEND);
+  readonly #blend = new Blend(
+    RIVALS.map(() => 1),
+    BLEND,
+  );
   #days = 0;
   #lastTrend = 0;
   #recentTrend = 0;
@@ -81,6 +94,7 @@ export class Footfall {
         luckDrift: STORE.luckDrift * speed,
       }),
       ...CALENDAR_EFFECTS,
+      ...FAINT_EFFECTS,
       ...yearlyWaves(STORE.waveSpread * seasons),
       ...yearlyKnots(STORE.knotSpread * seasons),
       {
@@ -93,6 +107,13 @@ export class Footfall {
       {
         spread: STORE.weekendInSeason,
         of: (day) => weekendLift(day) * (this.#lastTrend - this.#usualTrend),
+      },
+      // The days around a holiday have their luck together.
+      {
+        spread: STORE.specialSpread,
+        drift: STORE.specialDrift,
+        kept: STORE.specialKept,
+        of: (day) => Number(day.special),
       },
     ];
   }
@@ -118,11 +139,13 @@ export class Footfall {
   forecast(day: Features): BusynessForecast {
     const values = valuesOf(this.#effects, day);
     const { total, trend } = this.expect(day);
-    const variance = this.#blended((filter) => filter.variance(values, day.storeOccasions));
+    const variance = this.#blended(
+      (filter, rival) => filter.variance(values, day.storeOccasions) + noiseOf(day, rival),
+    );
     return {
       total,
       trend,
-      variance: variance + noiseOf(day),
+      variance,
       aboveUsual: total - this.#recentTrend,
     };
   }
@@ -136,7 +159,7 @@ export class Footfall {
         seen: takings.seen,
         expected: takings.expected * ownView,
         certainty: takings.certainty,
-        noise: noiseOf(day),
+        noise: noiseOf(day, rival),
         weekday: day.weekday,
       });
       this.#blend.score(rival, fit);
@@ -149,14 +172,17 @@ export class Footfall {
     return { total: total + gammaStep(takings, variance).shift, trend };
   }
 
-  #blended(read: (filter: Filter) => number): number {
+  #blended(read: (filter: Filter, rival: number) => number): number {
     const { weights } = this.#blend;
-    return this.#filters.reduce((sum, filter, rival) => sum + weights[rival]! * read(filter), 0);
+    return this.#filters.reduce(
+      (sum, filter, rival) => sum + weights[rival]! * read(filter, rival),
+      0,
+    );
   }
 }
 
-function noiseOf(day: Features): number {
-  return STORE.dailyNoise ** 2 + day.doubt;
+function noiseOf(day: Features, rival: number): number {
+  return (STORE.dailyNoise * RIVALS[rival]!.noise) ** 2 + day.doubt;
 }
 
 function yearlyKnots(spread: number): Effect[] {

@@ -1,4 +1,5 @@
 import { Blend } from "./blend.ts";
+import { studentFit } from "./count-step.ts";
 import { Filter, FIRST_WEEKDAY, LEVEL } from "./filter.ts";
 import type { Busyness, Footfall } from "./footfall.ts";
 import { VIEWS, type ViewValues } from "./views.ts";
@@ -20,9 +21,6 @@ const MOST_OVER_BEST = 4;
 
 /** The usual rate follows sales over about this many days. */
 const DAYS_OF_USUAL_RATE = 20;
-
-/** The degrees of freedom of the Student's t by which the views' forecasts are scored. */
-const TAIL_WEIGHT = 5;
 
 export interface RateLesson {
   units: number;
@@ -100,15 +98,12 @@ export class ItemRate {
     );
   }
 
-  /** Scores what each view last expected against the units, whose variance is given. */
+  /** Scores what each view last expected against the units, given the variance of their log. */
   judge({ exposure }: { exposure: number }, units: number, variance: number, weight: number): void {
     for (let view = 0; view < VIEWS.length; view++) {
       const expected = exposure * Math.exp(this.logRates[view]!);
-      const squared = Math.log((units + 1) / (expected + 1)) ** 2 / variance;
-      this.#blend.score(
-        view,
-        (-weight * (TAIL_WEIGHT + 1) * Math.log1p(squared / TAIL_WEIGHT)) / 2,
-      );
+      const surprise = Math.log((units + 1) / (expected + 1)) / Math.sqrt(variance);
+      this.#blend.score(view, weight * studentFit(surprise));
     }
     this.#blend.reweigh();
     this.#bestDay = Math.max(this.#bestDay, units / exposure);
@@ -137,8 +132,8 @@ export class ItemRate {
     return VIEWS[view]!.ofStore ? busyness.total + own : own;
   }
 
-  #valuesFor(view: number, values: ViewValues, { total, trend }: Busyness): Float64Array {
+  #valuesFor(view: number, values: ViewValues, { trend }: Busyness): Float64Array {
     if (!VIEWS[view]!.ofStore) return values.alone;
-    return values.share(trend - this.#firstTrend, total - trend);
+    return values.share(trend - this.#firstTrend);
   }
 }

@@ -2,7 +2,7 @@ import { SATURDAY, type Situation, SUNDAY } from "./situation.ts";
 
 /** How large each kind of occasion's own effect is believed to be, on the log scale. */
 const SPREADS = {
-  holiday: 0.14,
+  holiday: 0.093,
   nextToHoliday: 0.08,
   inLongWeekend: 0.16,
   event: 0.18,

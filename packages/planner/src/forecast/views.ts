@@ -7,7 +7,7 @@ const SHARE = {
   levelDrift: 0.005,
   luckDrift: 0.022,
   luckKept: 0.7,
-  weekdaySpread: 0.12,
+  weekdaySpread: 0.18,
   weekdayDrift: 0.002,
   dailyNoise: 0.11,
 };
@@ -18,30 +18,26 @@ const ALONE = {
   luckDrift: 0.045,
   luckKept: 0.7,
   weekdaySpread: 0.21,
-  weekdayDrift: 0.0035,
+  weekdayDrift: 0.0023,
   waveSpread: 0.055,
-  dailyNoise: 0.12,
+  dailyNoise: 0.27,
 };
 
 /** How many times faster a share drifts when its item is in or out of fashion. */
-const RESTLESS_SPEED = 3.5;
+const RESTLESS_SPEED = 5.3;
 
 /** How an item's share differs by the kind of day. */
 const SHARE_EFFECTS: Effect[] = [
-  { spread: 0.22, of: (day) => day.dayOff },
+  { spread: 0.15, of: (day) => day.dayOff },
   { spread: 0.1, of: (day) => day.holiday },
-  { spread: 0.07, of: (day) => day.eve },
-  { spread: 0.06, of: (day) => day.school },
   { spread: 0.017, of: (day) => day.warmth },
-  { spread: 0.045, of: (day) => day.waves[0] },
-  { spread: 0.045, of: (day) => day.waves[1] },
 ];
 
 /**
  * An item follows the store by more or less than one to one: visitors buy cakes, not sandwich
- * loaves. One term each for the store's trend, its trend on days off, and the rest of its day.
+ * loaves. One term is for the store's trend, and one for that trend on days off.
  */
-const FOLLOWING: Term[] = [{ spread: 0.45 }, { spread: 0.3 }, { spread: 0.12 }];
+const FOLLOWING: Term[] = [{ spread: 0.45 }, { spread: 0.3 }];
 
 /** Beyond this change in the store, about fourfold, every item follows one to one. */
 const MOST_FOLLOWED = 1.4;
@@ -123,11 +119,10 @@ export class ViewValues {
   }
 
   /** The result is overwritten by the next call. */
-  share(trend: number, restOfDay: number): Float64Array {
+  share(trend: number): Float64Array {
     const first = STEADY_EFFECTS.length;
     this.#share[first] = followed(trend);
     this.#share[first + 1] = followed(trend) * this.day.dayOff;
-    this.#share[first + 2] = followed(restOfDay);
     return this.#share;
   }
 }
