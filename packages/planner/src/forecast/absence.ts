@@ -42,7 +42,7 @@ const ANY_DAY = 7;
 
 /** One item's record of absence. */
 export class Absences {
-  /** How often it has been absent: on each weekday, then on any day. */
+  /** How often it has been absent on each weekday, then how often unexpectedly on any day. */
   readonly #habit = new Float64Array(8);
   readonly #habitAtLastSale = new Float64Array(8);
   /** These three count absence beyond the weekday's habit. */
@@ -83,7 +83,7 @@ export class Absences {
     this.#yesterday = unexpected;
     this.#lately += FORGETTING.lately * (unexpected - this.#lately);
     habit[weekday]! += FORGETTING.thisWeekday * unexpected;
-    habit[ANY_DAY]! += FORGETTING.anyDay * (absent - habit[ANY_DAY]!);
+    habit[ANY_DAY]! += FORGETTING.anyDay * (Math.max(unexpected, 0) - habit[ANY_DAY]!);
     this.#daysUntried = 0;
     if (units > 0) {
       this.#habitAtLastSale.set(habit);

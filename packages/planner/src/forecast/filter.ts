@@ -38,7 +38,7 @@ const FREAK = 5;
  */
 const RUN_KEPT = 0.75;
 const RUN_LIMIT = 6.8;
-const LARGEST_IN_RUN = 4;
+const LARGEST_IN_RUN = 3;
 
 /** Beyond this many on a major occasion, the occasion is the cause. */
 const OCCASION_SURPRISE = 4;

@@ -16,9 +16,9 @@ const STORE = {
   weekendDrift: 0.02,
   weekendKept: 0.97,
   weekendInSeason: 0.22,
-  specialSpread: 0.08,
-  specialDrift: 0.05,
-  specialKept: 0.8,
+  holidaySpread: 0.08,
+  holidayDrift: 0.05,
+  holidayKept: 0.8,
   waveSpread: 0.055,
   knotSpread: 0.077,
   dailyNoise: 0.03,
@@ -110,10 +110,10 @@ export class Footfall {
       },
       // The days around a holiday have their luck together.
       {
-        spread: STORE.specialSpread,
-        drift: STORE.specialDrift,
-        kept: STORE.specialKept,
-        of: (day) => Number(day.special),
+        spread: STORE.holidaySpread,
+        drift: STORE.holidayDrift,
+        kept: STORE.holidayKept,
+        of: (day) => Math.min(day.holiday + day.eve + day.bridge + day.longWeekend, 1),
       },
     ];
   }

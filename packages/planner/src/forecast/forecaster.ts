@@ -22,7 +22,7 @@ const FIRST_SALE_SPREAD = 1;
 /** An item that is wanted but has never been made starts here, and finds its level by selling out. */
 const BLIND_GUESS = 2;
 
-/** Keeps the log of a first day without sales, or of a typed zero, finite. */
+/** Keeps the log of a typed zero finite. */
 const LEAST_START = 0.3;
 
 /** Lives through a store's days in order. Each day can be forecast, and then learned from. */
@@ -33,7 +33,7 @@ export class Forecaster {
   readonly #storeScatter = new Scatter(STORE_SCATTER);
   /** One for each weekday, and one for special days. */
   readonly #dayScatters = Array.from({ length: 8 }, () => new Scatter(WEEKDAY_SCATTER));
-  /** An item has a model from its first day of sales on. */
+  /** An item has a model from its first sale on. */
   readonly #models: (ItemModel | undefined)[];
   #started = false;
   #day: number;
@@ -111,7 +111,7 @@ export class Forecaster {
       } else {
         const missed = soldOut === undefined ? 0 : missedUnits({ sold, tradePassed: soldOut });
         demands[index] = sold + missed;
-        firstSales.push(index);
+        if (sold > 0) firstSales.push(index);
       }
     }
 
@@ -171,7 +171,7 @@ export class Forecaster {
 
   #fromFirstSale(units: number, { values }: Morning, outcome: Busyness): ItemModel {
     const lift = values.day.exposure * Math.exp(outcome.total - outcome.trend);
-    const usual = Math.max(units, LEAST_START) / lift;
+    const usual = units / lift;
     const rate = new ItemRate(usual, FIRST_SALE_SPREAD, this.#footfall, outcome.trend);
     const model = new ItemModel(rate);
     rate.learn(values, outcome, { units, weight: 1 / model.unitsPerPurchase, certainty: 1 });

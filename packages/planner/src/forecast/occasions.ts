@@ -5,7 +5,7 @@ const SPREADS = {
   holiday: 0.093,
   nextToHoliday: 0.08,
   inLongWeekend: 0.16,
-  event: 0.18,
+  event: 0.24,
   christmasOrNewYearsEve: 0.17,
   turnOfYear: 0.08,
   date: 0.017,
