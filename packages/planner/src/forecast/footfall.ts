@@ -150,8 +150,8 @@ export class Footfall {
     };
   }
 
-  /** Takes in a day, and returns how busy it turned out. */
-  learn(day: Features, expected: BusynessForecast, takings: Takings): Busyness {
+  /** Takes in a day, and returns its luck: how much busier it was than expected. */
+  learn(day: Features, expected: BusynessForecast, takings: Takings): number {
     const values = valuesOf(this.#effects, day);
     this.#filters.forEach((filter, rival) => {
       const ownView = Math.exp(filter.logRate(values, day.storeOccasions) - expected.total);
@@ -165,11 +165,11 @@ export class Footfall {
       this.#blend.score(rival, fit);
     });
     this.#blend.reweigh();
-    const { total, trend, variance } = expected;
+    const { trend, variance } = expected;
     this.#lastTrend = trend;
     this.#recentTrend += (trend - this.#recentTrend) / DAYS_OF_RECENT_TREND;
     this.#usualTrend += (trend - this.#usualTrend) / Math.min(++this.#days, DAYS_OF_USUAL_TREND);
-    return { total: total + gammaStep(takings, variance).shift, trend };
+    return gammaStep(takings, variance).shift;
   }
 
   #blended(read: (filter: Filter, rival: number) => number): number {

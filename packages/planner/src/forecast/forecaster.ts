@@ -4,9 +4,9 @@ import { missedUnits } from "../sell-outs.ts";
 import { isOffered, type Item, openShareOn, type Store } from "../store.ts";
 import { AbsenceOdds } from "./absence.ts";
 import { stagesOf } from "./causes.ts";
-import { evidenceFrom, type Sales, soldOutAt } from "./evidence.ts";
+import { type Evidence, evidenceFrom, soldOutAt } from "./evidence.ts";
 import { featuresOf } from "./features.ts";
-import { type Busyness, Footfall } from "./footfall.ts";
+import { Footfall } from "./footfall.ts";
 import { ItemModel, type Morning, STORE_SCATTER, WEEKDAY_SCATTER } from "./item-model.ts";
 import { ItemRate } from "./item-rate.ts";
 import { isTelling } from "./low-days.ts";
@@ -97,38 +97,36 @@ export class Forecaster {
     if (known.length === 0 || !isTelling(this.#store, day)) return demands;
 
     const morning = this.#morning();
-    const sales: (Sales & { index: number; model: ItemModel })[] = [];
+    const lessons: { index: number; model: ItemModel; evidence: Evidence }[] = [];
     const firstSales: number[] = [];
     for (const index of known) {
       const sold = Math.max(items[index]!.sold[day]!, 0);
-      const soldOut = soldOutAt(items[index]!, day, sold);
+      const tradePassed = soldOutAt(items[index]!, day, sold);
       const model = this.#modelOf(index, morning);
-      if (sold === 0 && soldOut !== undefined) {
-        model?.absences.recordUntried(morning.values.day.weekday);
-        if (!model) this.#models[index] = this.#startingAt(BLIND_GUESS, FIRST_SALE_SPREAD, morning);
+      if (sold === 0 && tradePassed !== undefined) {
+        // None was made, so nothing was learned.
+        if (model) model.absences.recordUntried(morning.values.day.weekday);
+        else this.#models[index] = this.#startingAt(BLIND_GUESS, FIRST_SALE_SPREAD, morning);
       } else if (model) {
-        sales.push({ index, model, sold, soldOutAt: soldOut, counts: model.forecast(morning) });
+        const evidence = evidenceFrom(sold, tradePassed, model.forecast(morning));
+        lessons.push({ index, model, evidence });
+        demands[index] = evidence.units;
       } else {
-        const missed = soldOut === undefined ? 0 : missedUnits({ sold, tradePassed: soldOut });
-        demands[index] = sold + missed;
+        demands[index] =
+          sold + (tradePassed === undefined ? 0 : missedUnits({ sold, tradePassed }));
         if (sold > 0) firstSales.push(index);
       }
     }
 
-    const evidence = evidenceFrom(sales, morning.busyness.variance);
-    const models = sales.map(({ model }) => model);
-    const takings = takingsOf(models, evidence, morning.values.day.exposure);
-    const outcome =
-      takings.expected > 0
-        ? this.#footfall.learn(morning.values.day, morning.busyness, takings)
-        : morning.busyness;
-    sales.forEach(({ index, model }, position) => {
-      model.learn(morning, outcome, evidence[position]!);
+    const { values, busyness } = morning;
+    const takings = takingsOf(lessons, values.day.exposure);
+    const luck = takings.expected > 0 ? this.#footfall.learn(values.day, busyness, takings) : 0;
+    for (const { index, model, evidence } of lessons) {
+      model.learn(morning, luck, evidence);
       this.#models[index] = model;
-      demands[index] = evidence[position]!.units;
-    });
+    }
     for (const index of firstSales) {
-      this.#models[index] = this.#fromFirstSale(demands[index]!, morning, outcome);
+      this.#models[index] = this.#fromFirstSale(demands[index]!, morning, luck);
     }
     this.#absenceOdds.endDay();
     this.#started = true;
@@ -169,12 +167,13 @@ export class Forecaster {
     return new ItemModel(new ItemRate(usual, spread, this.#footfall, busyness.trend));
   }
 
-  #fromFirstSale(units: number, { values }: Morning, outcome: Busyness): ItemModel {
-    const lift = values.day.exposure * Math.exp(outcome.total - outcome.trend);
-    const usual = units / lift;
-    const rate = new ItemRate(usual, FIRST_SALE_SPREAD, this.#footfall, outcome.trend);
-    const model = new ItemModel(rate);
-    rate.learn(values, outcome, { units, weight: 1 / model.unitsPerPurchase, certainty: 1 });
+  #fromFirstSale(units: number, morning: Morning, luck: number): ItemModel {
+    const { values, busyness } = morning;
+    const lift = values.day.exposure * Math.exp(busyness.total + luck - busyness.trend);
+    const model = this.#startingAt(units / lift, FIRST_SALE_SPREAD, morning);
+    const weight = 1 / model.unitsPerPurchase;
+    model.rate.expect(values, busyness);
+    model.rate.learn(values, busyness, { units, luck, weight, certainty: 1 });
     return model;
   }
 }

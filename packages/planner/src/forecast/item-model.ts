@@ -1,6 +1,7 @@
 import { type AbsenceOdds, Absences } from "./absence.ts";
 import { Counts } from "./counts.ts";
-import type { Busyness, BusynessForecast } from "./footfall.ts";
+import type { Evidence } from "./evidence.ts";
+import type { BusynessForecast } from "./footfall.ts";
 import type { ItemRate } from "./item-rate.ts";
 import { Scatter } from "./scatter.ts";
 import type { ViewValues } from "./views.ts";
@@ -39,13 +40,6 @@ export interface Morning {
   storeScatter: Scatter;
   /** For this weekday, or for special days. */
   dayScatter: Scatter;
-}
-
-/** What a day's sales say of an item's demand. */
-export interface Evidence {
-  units: number;
-  /** The share of the forecast's variance that is left: 0 unless the item sold out. */
-  doubt: number;
 }
 
 /** One item's rate, absences and scatter, which together make its distribution of demand. */
@@ -94,17 +88,18 @@ export class ItemModel {
     return byChance / (byChance + absent);
   }
 
-  learn(morning: Morning, outcome: Busyness, evidence: Evidence): void {
+  /** `luck` is how much busier than forecast the store turned out, on the log scale. */
+  learn(morning: Morning, luck: number, evidence: Evidence): void {
     const { units, doubt } = evidence;
-    const { values, absenceOdds } = morning;
+    const { values, busyness, absenceOdds } = morning;
     const { rate, variance } = this.counts;
     const present = this.presence(units);
     absenceOdds.learn(this.#signs, 1 - present);
     this.absences.record(values.day.weekday, units, 1 - present);
     this.#learnScatter(morning, evidence, present);
-    this.rate.judge(values.day, units, variance / (rate + 1) ** 2, present);
+    this.rate.judge(values.day, evidence, variance / (rate + 1) ** 2, present);
     const weight = Math.max(present, Number.EPSILON) / this.unitsPerPurchase;
-    this.rate.learn(values, outcome, { units, weight, certainty: 1 - doubt });
+    this.rate.learn(values, busyness, { units, luck, weight, certainty: 1 - doubt });
   }
 
   #learnScatter(morning: Morning, { units, doubt }: Evidence, present: number): void {

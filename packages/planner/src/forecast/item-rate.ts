@@ -1,5 +1,7 @@
 import { Blend } from "./blend.ts";
 import { studentFit } from "./count-step.ts";
+import type { Evidence } from "./evidence.ts";
+import type { Features } from "./features.ts";
 import { Filter, FIRST_WEEKDAY, LEVEL } from "./filter.ts";
 import type { Busyness, Footfall } from "./footfall.ts";
 import { VIEWS, type ViewValues } from "./views.ts";
@@ -15,7 +17,7 @@ const SLOW_SELLER = { levelDrift: 0.05, weekdayDrift: 0.012 };
 /** Added to each day's units, so that a run of zeros leads to a small rate and not to none. */
 const LEAST_UNITS = 0.06;
 
-/** However wild the history, a rate stays between this and a multiple of the item's best day. */
+/** However wild the history, a rate stays between this and a multiple of the item's best sales. */
 const LEAST_RATE = 0.001;
 const MOST_OVER_BEST = 4;
 
@@ -24,6 +26,8 @@ const DAYS_OF_USUAL_RATE = 20;
 
 export interface RateLesson {
   units: number;
+  /** How much busier than forecast the store was, for which a share is not to blame. */
+  luck: number;
   /** How much one unit counts as evidence: below 1 as units come in clumps, or were not on sale. */
   weight: number;
   certainty: number;
@@ -77,7 +81,7 @@ export class ItemRate {
     }
   }
 
-  /** The blended log rate for a whole day without hints. */
+  /** The blended log rate for a whole day without hints. Each view's own stays in `logRates`. */
   expect(values: ViewValues, busyness: Busyness): number {
     let blended = 0;
     for (let view = 0; view < VIEWS.length; view++) {
@@ -99,23 +103,24 @@ export class ItemRate {
   }
 
   /** Scores what each view last expected against the units, given the variance of their log. */
-  judge({ exposure }: { exposure: number }, units: number, variance: number, weight: number): void {
+  judge({ exposure }: Features, { sold, units }: Evidence, variance: number, weight: number): void {
     for (let view = 0; view < VIEWS.length; view++) {
       const expected = exposure * Math.exp(this.logRates[view]!);
       const surprise = Math.log((units + 1) / (expected + 1)) / Math.sqrt(variance);
       this.#blend.score(view, weight * studentFit(surprise));
     }
     this.#blend.reweigh();
-    this.#bestDay = Math.max(this.#bestDay, units / exposure);
+    this.#bestDay = Math.max(this.#bestDay, sold / exposure);
     this.#usualRate += (weight * (units / exposure - this.#usualRate)) / DAYS_OF_USUAL_RATE;
   }
 
-  /** `busyness` is how the day turned out, so that a share is not blamed for the store's luck. */
-  learn(values: ViewValues, busyness: Busyness, { units, weight, certainty }: RateLesson): void {
+  /** Takes in the day that `expect` was last asked about. */
+  learn(values: ViewValues, busyness: Busyness, lesson: RateLesson): void {
+    const { units, luck, weight, certainty } = lesson;
     const { itemOccasions, exposure, doubt, weekday } = values.day;
     for (let view = 0; view < VIEWS.length; view++) {
       const { dailyNoise, ofStore } = VIEWS[view]!;
-      const expected = exposure * Math.exp(this.#logRate(view, values, busyness));
+      const expected = exposure * Math.exp(this.logRates[view]! + (ofStore ? luck : 0));
       this.#filters[view]!.learn(this.#valuesFor(view, values, busyness), itemOccasions, {
         seen: weight * (units + LEAST_UNITS),
         expected: weight * expected,

@@ -1,5 +1,6 @@
+import type { Evidence } from "./evidence.ts";
 import type { Takings } from "./footfall.ts";
-import type { Evidence, ItemModel } from "./item-model.ts";
+import type { ItemModel } from "./item-model.ts";
 
 /** An item's own daily noise, which keeps the best seller from speaking for the whole store. */
 const ITEM_NOISE = 0.05;
@@ -15,14 +16,13 @@ const ROUNDS = 4;
 
 /** Sums a day's items, each weighted by how much it tells of the store as a whole. */
 export function takingsOf(
-  models: readonly ItemModel[],
-  evidence: readonly Evidence[],
+  items: readonly { model: ItemModel; evidence: Evidence }[],
   exposure: number,
 ): Takings {
   let expected = 0;
   let doubtful = 0;
-  const parts = models.map((model, index) => {
-    const { units, doubt } = evidence[index]!;
+  const parts = items.map(({ model, evidence }) => {
+    const { units, doubt } = evidence;
     const rate = exposure * Math.exp(model.rate.logRates[0]!);
     const noise = model.unitsPerPurchase + (ITEM_NOISE ** 2 + model.shareVariance) * rate;
     const weight = model.presence(units) / noise;
@@ -41,5 +41,5 @@ export function takingsOf(
   for (const { units, weight, rate, most } of parts) {
     if (units > FREAK_ORDER * pace * most) seen -= weight * pace * (most - rate);
   }
-  return { seen, expected, certainty: 1 - (doubtful / expected) ** 2 };
+  return { seen, expected, certainty: 1 - doubtful / expected };
 }

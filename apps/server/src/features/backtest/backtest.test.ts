@@ -1,7 +1,8 @@
 import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { dateOf, madeUpStore } from "@daybake/planner/testing";
+import { termsForServiceLevel } from "@daybake/planner";
+import { dateOf, madeUpStore, planOn } from "@daybake/planner/testing";
 import { expect, onTestFinished, test } from "vitest";
 import { runCli } from "../../cli/program.ts";
 
@@ -42,6 +43,20 @@ test("every sales row from the first test day on is planned at every level", asy
   expect(median.slice(0, 4)).toEqual([dateOf(TEST_FROM), "A", "item 0", "0.5"]);
   expect(Number(median[4])).toSatisfy((units) => Math.abs(units - 100) < 10);
   expect(Number(high[4])).toBeGreaterThan(Number(median[4]) + 8);
+});
+
+test("a backtest plans each day as a sheet for that day would", async () => {
+  const store = madeUpStore({ days: 70, calendar: () => ({ temperature: 9 }) });
+  const { lines } = await run(caseFiles(store), "--levels", "0.7");
+  store.calendar[65].openShare = 0;
+  store.calendar[69].holiday = "Day, the";
+  for (const item of store.items) item.terms = termsForServiceLevel(0.7);
+  const sheets = [60, 61, 62, 63, 64, 66, 67, 68, 69].flatMap((day) =>
+    store.items.map(
+      ({ id }, item) => `${dateOf(day)},A,${id},0.7,${planOn(store, day, item).quantity}`,
+    ),
+  );
+  expect(lines.slice(1)).toEqual(sheets);
 });
 
 test("changing a day's and later sales changes no plan up to that day", async () => {
