@@ -2,7 +2,7 @@ function normalDensity(z: number): number {
   return Math.exp(-0.5 * z * z) / Math.sqrt(2 * Math.PI);
 }
 
-/** The chance that a standard normal exceeds `z`, to 1e-7 (Abramowitz and Stegun, 26.2.17). */
+/** The chance that a standard normal exceeds `z`, to 1e-7, by Hastings' polynomial. */
 export function normalTail(z: number): number {
   if (z < 0) return 1 - normalTail(-z);
   const t = 1 / (1 + 0.2316419 * z);

@@ -19,7 +19,7 @@ export interface ItemPlan {
   quantity: number;
   /** Mean demand, not rounded. */
   expected: number;
-  /** Demand falls from `low` to `high` on four days in five. */
+  /** Demand falls from `low` to `high`, both counting, on about four days in five. */
   low: number;
   high: number;
   reasons: Reason[];

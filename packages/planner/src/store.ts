@@ -64,7 +64,8 @@ export interface Item {
   /**
    * Recorded sell-outs by day index. The value is the share of that day's trade that had passed
    * (see `tradePassed`), or null where the time is unknown. A day on which the item was on the
-   * menu and none was made is a sell-out too, with `sold` 0.
+   * menu and none was made, as when its sheet said 0, is a sell-out too, with `sold` 0. Without
+   * that, the planner takes the zero for a lack of customers and never tries the item again.
    */
   soldOut?: ReadonlyMap<number, number | null>;
   /**

@@ -16,6 +16,8 @@ const PRIOR_WEIGHTS = {
   rate: -0.3,
   busyStore: -1,
 };
+
+/** How far a store's own weights may lie from those, and how far they may move in a day. */
 const WEIGHT_VARIANCE = 0.33;
 const LONGEST_STEP = 0.5;
 

@@ -64,7 +64,7 @@ export class Filter {
   readonly #covariance: Float64Array;
   readonly #gain: Float64Array;
   readonly #moving: { index: number; drift: number; kept: number }[];
-  readonly #occasions = new Map<string, Belief>();
+  readonly #occasions = new Map<Occasion["key"], Belief>();
   readonly #occasionShare: { spread: number; mean: number };
   /** The running sums of surprises: one for each weekday, then that of all days. */
   readonly #runs = new Float64Array(8);
@@ -177,9 +177,10 @@ export class Filter {
     return true;
   }
 
-  #beliefIn({ key, spread, mean = 0 }: Occasion): Belief {
-    let belief = this.#occasions.get(key);
+  #beliefIn(occasion: Occasion): Belief {
+    let belief = this.#occasions.get(occasion.key);
     if (!belief) {
+      const { key, spread, mean = 0 } = occasion;
       const share = this.#occasionShare;
       belief = { mean: mean * share.mean, variance: (spread * share.spread) ** 2 };
       this.#occasions.set(key, belief);

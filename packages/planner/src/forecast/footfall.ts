@@ -13,6 +13,7 @@ const STORE = {
   luckKept: 0.89,
   weekdaySpread: 0.17,
   weekdayDrift: 0.002,
+  weekendSpread: 0.055,
   weekendDrift: 0.02,
   weekendKept: 0.97,
   weekendInSeason: 0.22,
@@ -98,7 +99,7 @@ export class Footfall {
       ...yearlyWaves(STORE.waveSpread * seasons),
       ...yearlyKnots(STORE.knotSpread * seasons),
       {
-        spread: 0.055,
+        spread: STORE.weekendSpread,
         drift: STORE.weekendDrift * speed,
         kept: STORE.weekendKept,
         of: weekendLift,
@@ -142,12 +143,7 @@ export class Footfall {
     const variance = this.#blended(
       (filter, rival) => filter.variance(values, day.storeOccasions) + noiseOf(day, rival),
     );
-    return {
-      total,
-      trend,
-      variance,
-      aboveUsual: total - this.#recentTrend,
-    };
+    return { total, trend, variance, aboveUsual: total - this.#recentTrend };
   }
 
   /** Takes in a day, and returns its luck: how much busier it was than expected. */

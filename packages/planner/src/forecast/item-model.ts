@@ -25,6 +25,7 @@ const LARGEST_SQUARED_ERROR = 7;
 /** Zeros by chance are judged with this much more dispersion, so that few are called absences. */
 const BENEFIT_OF_DOUBT = 0.1;
 
+/** An item's scatter starts at the store's, and follows its own last 200 days or so. */
 const ITEM_SCATTER = { priorDays: 10, forgetting: 0.005 };
 export const STORE_SCATTER = { priorDays: 10, forgetting: 0 };
 export const WEEKDAY_SCATTER = { priorDays: 40, forgetting: 0 };

@@ -6,6 +6,7 @@ import { Filter, FIRST_WEEKDAY, LEVEL } from "./filter.ts";
 import type { Busyness, Footfall } from "./footfall.ts";
 import { VIEWS, type ViewValues } from "./views.ts";
 
+/** Views are judged on about the last hundred days. */
 const BLEND = { memory: 0.99, sharpness: 0.6 };
 
 /**

@@ -20,7 +20,8 @@ const UNSEEN_EVENT_EFFECT = 0.1;
 
 /** Something that comes round again under the same key, and whose effect is remembered. */
 export interface Occasion {
-  key: string;
+  /** A month's is its number, which is quick to look up for every item on every day. */
+  key: string | number;
   spread: number;
   mean?: number;
   /** Its effect may be many times its spread, so a great surprise is put down to it. */
@@ -62,7 +63,7 @@ function datedOccasions({ date, weekday, holiday }: Situation): Occasion[] {
       only: "store",
     },
     { key: `weekday ${weekday} of ${month}`, spread: SPREADS.weekdayInMonth, only: "store" },
-    { key: `month ${month}`, spread: SPREADS.month, only: "items" },
+    { key: month, spread: SPREADS.month, only: "items" },
   ];
   const turnOfYear = (month === 12 && dayOfMonth >= 22) || (month === 1 && dayOfMonth <= 2);
   if (turnOfYear && !holiday) {

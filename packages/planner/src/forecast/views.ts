@@ -90,6 +90,7 @@ const ALONE_EFFECTS = [
   ...yearlyWaves(ALONE.waveSpread),
 ];
 
+/** Most items keep their share, so that view starts with most of the weight. */
 const PRIORS = { steady: 0.65, restless: 0.15, alone: 0.2 };
 
 /** The first is the steady share, by which the store's takings are judged. */
