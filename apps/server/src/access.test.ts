@@ -15,6 +15,14 @@ const ACCESS = {
   "POST /account/delete": "user",
   "GET /support": "user",
   "POST /support": "user",
+  "POST /kitchen/pair": "anyone",
+  "GET /kitchen": "tablet",
+  "POST /kitchen/events": "tablet",
+  "POST /kitchen/unpair": "tablet",
+  "GET /stores/:storeId/tablets": "member",
+  "POST /stores/:storeId/tablets/code": "member",
+  "DELETE /stores/:storeId/tablets/:tabletId": "member",
+  "GET /stores/:storeId/alerts": "member",
   "POST /staff": "member",
   "GET /stores/:storeId/staff": "member",
   "PUT /stores/:storeId/staff/:staffId": "member",
@@ -88,6 +96,6 @@ test("every route admits exactly whom it should", async () => {
       expect.soft(outcomeOf(answer), `${route} as ${CALLERS[index]}`).toBe(OUTCOMES[rule][index]);
     }
     // Such a route may have ended their sessions.
-    if (rule === "user" && method !== "GET") people = await callers();
+    if (["user", "tablet"].includes(rule) && method !== "GET") people = await callers();
   }
 });

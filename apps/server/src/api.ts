@@ -1,4 +1,6 @@
 import { accountRoutes } from "./features/account/routes.ts";
+import { alertRoutes } from "./features/alerts/routes.ts";
+import { kitchenRoutes } from "./features/kitchen/routes.ts";
 import { signInRoutes } from "./features/sign-in/routes.ts";
 import { photoRoutes } from "./features/photos/routes.ts";
 import { staffRoutes } from "./features/staff/routes.ts";
@@ -10,6 +12,8 @@ export const api = router()
   .route("/", healthRoutes)
   .route("/", signInRoutes)
   .route("/", accountRoutes)
+  .route("/", kitchenRoutes)
+  .route("/", alertRoutes)
   .route("/", staffRoutes)
   .route("/", supportRoutes)
   .route("/", photoRoutes);

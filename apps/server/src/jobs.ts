@@ -1,4 +1,6 @@
+import { mailAlerts } from "./features/alerts/alerts.ts";
 import { refreshJob, refreshLeftBehind } from "./features/changes/refresh.ts";
+import { forgetOldEvents } from "./features/kitchen/receive-queue.ts";
 import { mailCode } from "./features/sign-in/request-code.ts";
 import { warnOfSupportDeadlines } from "./features/support/operator.ts";
 import type { Job } from "./platform/jobs.ts";
@@ -10,4 +12,6 @@ export const JOBS: Job[] = [
   warnOfSupportDeadlines,
   refreshJob,
   refreshLeftBehind,
+  mailAlerts,
+  forgetOldEvents,
 ];

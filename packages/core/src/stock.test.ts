@@ -16,14 +16,14 @@ test("the oldest units sell first, so what is kept is the newest", () => {
     { made: 10, kept: 5 },
     { made: 3, kept: 6 },
   ]);
-  expect(on(1)).toEqual({ carriedIn: 5, expired: 0 });
-  expect(on(2)).toEqual({ carriedIn: 3, expired: 3 });
+  expect(on(1)).toEqual({ carriedIn: 5, onLastDay: 5, expired: 0 });
+  expect(on(2)).toEqual({ carriedIn: 3, onLastDay: 3, expired: 3 });
 });
 
 test("stock ages across closed days", () => {
   const closings = [{ made: 10, kept: 4 }, undefined, undefined];
   expect(follow(4, closings)(3).carriedIn).toBe(4);
-  expect(follow(3, closings)(3)).toEqual({ carriedIn: 0, expired: 4 });
+  expect(follow(3, closings)(3)).toEqual({ carriedIn: 0, onLastDay: 0, expired: 4 });
 });
 
 test("a count above all that was recorded is believed, but keeping does not renew a unit", () => {

@@ -10,6 +10,8 @@ export interface Closing {
 /** The kept stock as a day begins. */
 export interface Opening {
   carriedIn: number;
+  /** Those of `carriedIn` that cannot be kept another night. */
+  onLastDay: number;
   /** Kept units whose shelf life ended the day before. They are waste. */
   expired: number;
 }
@@ -70,9 +72,14 @@ export function followStock(
   let lastCount: Lot | undefined;
 
   for (const day of eachDay(range)) {
-    const good = lots.filter((lot) => daysBetween(lot.madeOn, day) < shelfLifeDays);
+    const daysLeft = (lot: Lot): number => shelfLifeDays - daysBetween(lot.madeOn, day);
+    const good = lots.filter((lot) => daysLeft(lot) > 0);
     if (lots.length > 0) {
-      openings.set(day, { carriedIn: unitsIn(good), expired: unitsIn(lots) - unitsIn(good) });
+      openings.set(day, {
+        carriedIn: unitsIn(good),
+        onLastDay: unitsIn(good.filter((lot) => daysLeft(lot) === 1)),
+        expired: unitsIn(lots) - unitsIn(good),
+      });
     }
     lots = good;
 

@@ -1,1 +1,4 @@
-export { PlainStack as default } from "@/features/frame/plain-stack";
+export { KitchenLayout as default } from "@/features/kitchen/kitchen-layout";
+
+// A screen that is opened by its address has the sheet behind it.
+export const unstable_settings = { anchor: "index" };

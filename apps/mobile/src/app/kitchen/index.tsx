@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/features/frame/not-found-screen";
+export { SheetScreen as default } from "@/features/kitchen/sheet-screen";

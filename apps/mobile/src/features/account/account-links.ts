@@ -1,3 +1,4 @@
+import Tablet from "lucide-react-native/icons/tablet";
 import type { RowProps } from "@/ui/row";
 
 export interface AccountLink extends Pick<RowProps, "title" | "detail" | "icon" | "href" | "tone"> {
@@ -10,7 +11,7 @@ export const ACCOUNT_LINKS: Record<"baking" | "store" | "help", AccountLink[]> =
   // The menu, sales, orders and planning.
   baking: [],
   // Hours, events, staff, tablets and photos.
-  store: [],
+  store: [{ title: "Kitchen tablets", icon: Tablet, href: "/tablets" }],
   // Support and deleting the account.
   help: [],
 };

@@ -1,7 +1,9 @@
 import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
+import { useSavedPairing } from "@/features/kitchen/use-saved-pairing";
 import { watchNetwork } from "@/platform/network";
+import { keepShellOffline } from "@/platform/offline-shell";
 import { restoreSession, useSession } from "@/platform/session";
 import { ConfirmHost } from "@/ui/confirm";
 import { useFontsReady } from "@/ui/fonts";
@@ -11,11 +13,13 @@ import { ToastHost } from "@/ui/toast";
 export function RootLayout(): ReactNode {
   const { paper } = useColors();
   const session = useSession();
+  const paired = useSavedPairing();
+  useEffect(keepShellOffline, []);
   const fontsReady = useFontsReady();
   useEffect(watchNetwork, []);
   useEffect(() => void restoreSession(), []);
 
-  if (session === undefined || !fontsReady) return null;
+  if (session === undefined || paired === undefined || !fontsReady) return null;
   return (
     <ThemeProvider
       value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paper } }}
@@ -23,7 +27,7 @@ export function RootLayout(): ReactNode {
       <StatusBar style="auto" />
       {/* Whole groups are guarded, since a guard on a mistyped screen name lets everyone in. */}
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={session !== null} redirectTo="/sign-in">
+        <Stack.Protected guard={session !== null} redirectTo={paired ? "/kitchen" : "/sign-in"}>
           <Stack.Screen name="(signed-in)" />
         </Stack.Protected>
         <Stack.Protected guard={session === null} redirectTo="/">

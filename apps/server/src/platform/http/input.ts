@@ -90,6 +90,6 @@ export function query<Schema extends AnyObjectSchema>(
 /** Path parameters other than `storeId`, read with `c.req.valid("param")`. */
 export function params<Schema extends AnyObjectSchema>(
   schema: Schema,
-): Validator<"param", Record<keyof InferType<Schema>, string>, InferType<Schema>> {
+): Validator<"param", Record<keyof InferType<Schema> | "storeId", string>, InferType<Schema>> {
   return validator("param", schema, (c) => c.req.param());
 }
