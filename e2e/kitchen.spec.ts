@@ -2,6 +2,7 @@ import { HOUR, MINUTE } from "../apps/server/src/platform/clock.ts";
 import { putSales, putSheet } from "../apps/server/src/testing/kitchen.ts";
 import { expect, expectAccessible, screenshots, test } from "./harness/index.ts";
 import { enterPairingCode, pairTablet, sheetLine } from "./harness/kitchen.ts";
+import { readyForOffline } from "./harness/offline.ts";
 
 const TODAY = "2027-03-10";
 const TOMORROW = "2027-03-11";
@@ -43,23 +44,6 @@ function recordOf({ db }, product, date = TODAY) {
     .selectAll()
     .where((eb) => eb.and({ productId: product.id, date }))
     .executeTakeFirst();
-}
-
-/** Resolves once a reload would find the page, its files and the sheet on the device. */
-async function readyForOffline(page) {
-  await expect
-    .poll(() =>
-      page.evaluate(async () => {
-        const files = performance.getEntriesByType("resource").map(({ name }) => name);
-        const own = ["/app/", ...files.filter((file) => /\/app\/(_expo|assets)/.test(file))];
-        const kept = await Promise.all(own.map((file) => caches.match(file)));
-        const sheet = localStorage.getItem("daybake.cache.kitchen");
-        return (
-          navigator.serviceWorker.controller && kept.every(Boolean) && sheet?.includes("lines")
-        );
-      }),
-    )
-    .toBe(true);
 }
 
 test("an owner pairs a tablet, which then opens in the kitchen until it is revoked", async ({
@@ -174,7 +158,7 @@ test("offline changes outlast a reload, and arrive once with their own times", a
   const { store, croissant } = await bakery(daybake);
   await page.clock.install({ time: "2001-01-01T00:00:00Z" });
   await pairTablet(page, daybake, store);
-  await readyForOffline(page);
+  await readyForOffline(page, "lines");
 
   await context.setOffline(true);
   await page.clock.fastForward(HOUR);

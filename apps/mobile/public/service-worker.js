@@ -3,9 +3,15 @@
 const PAGE = self.registration.scope;
 const HASHED = /\/(_expo\/static|assets)\//;
 const PATIENCE_MS = 3000;
+const PREFIX = "daybake ";
+
+/** Oldest first. */
+async function keptBuilds() {
+  return (await caches.keys()).filter((name) => name.startsWith(PREFIX));
+}
 
 async function keepFiles(urls) {
-  const name = (await caches.keys()).at(-1);
+  const name = (await keptBuilds()).at(-1);
   if (!name) return;
   const cache = await caches.open(name);
   for (const url of urls) if (HASHED.test(url) && !(await cache.match(url))) await cache.add(url);
@@ -16,11 +22,11 @@ async function keepBuild(page) {
   const files = [...html.matchAll(/"([^"]+\/_expo\/static\/[^"]+)"/g)].map(([, file]) => file);
   // An error page, or a wifi's sign-in page, is not a build.
   if (!page.ok || files.length === 0) return;
-  const name = files.join(" ");
+  const name = PREFIX + files.join(" ");
   const cache = await caches.open(name);
   if (!(await cache.match(PAGE))) await cache.addAll(files);
   await cache.put(PAGE, page);
-  for (const other of await caches.keys()) if (other !== name) await caches.delete(other);
+  for (const other of await keptBuilds()) if (other !== name) await caches.delete(other);
 }
 
 /** The server's page comes first, so that a new build shows at the next load. */

@@ -1,3 +1,5 @@
+import { isOffline } from "./network";
+
 const SCOPE = "/app/";
 
 /** Lets the web build start without a connection. Browsers allow it over HTTPS or on localhost. */
@@ -15,6 +17,7 @@ export function keepShellOffline(): void {
 
 /** For a page that is left open for weeks: reloads it if the server has another build by now. */
 export async function loadNewerBuild(): Promise<void> {
+  if (isOffline()) return;
   const running = document.querySelector("script[src]")?.getAttribute("src");
   const page = await fetch(SCOPE).catch(() => undefined);
   const html = page?.ok ? await page.text().catch(() => "") : "";

@@ -1,5 +1,6 @@
 import { type KitchenAction, MAX_UNITS } from "@daybake/core/kitchen-events";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { newId } from "@/platform/new-id";
 import { Button } from "@/ui/button";
 import { Dialog } from "@/ui/dialog";
@@ -38,9 +39,11 @@ export function BakeDialog({ day, line, onClose }: BakeDialogProps): ReactNode {
   return (
     <Dialog title={line.name} onClose={onClose}>
       <Section title="First bake" aside={`Sheet says ${line.quantity}`} spaced>
-        <Inline wrap gap="md" justify="space-between">
+        <Inline wrap gap="md">
           <Stepper label="Made" value={made} onChange={setMade} step={step} max={MAX_UNITS} />
-          <Button label={`Made ${made}`} onPress={saveMade} />
+          <View style={{ flexGrow: 1 }}>
+            <Button label={`Made ${made}`} onPress={saveMade} />
+          </View>
         </Inline>
         {record.made !== null && (
           <Button
@@ -51,7 +54,7 @@ export function BakeDialog({ day, line, onClose }: BakeDialogProps): ReactNode {
         )}
       </Section>
       <Section title="Second bake" spaced>
-        <Inline wrap gap="md" justify="space-between">
+        <Inline wrap gap="md">
           <Stepper
             label="Baked again"
             value={more}
@@ -59,12 +62,14 @@ export function BakeDialog({ day, line, onClose }: BakeDialogProps): ReactNode {
             step={step}
             max={MAX_UNITS}
           />
-          <Button
-            label={`Add ${more} more`}
-            variant="secondary"
-            disabled={more === 0}
-            onPress={() => finish({ type: "bake", productId, bakeId: newId(), units: more })}
-          />
+          <View style={{ flexGrow: 1 }}>
+            <Button
+              label={`Add ${more} more`}
+              variant="secondary"
+              disabled={more === 0}
+              onPress={() => finish({ type: "bake", productId, bakeId: newId(), units: more })}
+            />
+          </View>
         </Inline>
         <Column gap="none">
           {record.bakes.map(({ bakeId, units, at }) => (

@@ -18,7 +18,7 @@ import { type Kitchen, KitchenContext } from "./use-kitchen";
 
 const RETRY_MS = 10_000;
 
-// A read that began just after a change was saved is sure to show it; this leaves room to spare.
+// A sent change is kept until a read that shows it has surely reached the device's storage.
 const OVERLAP_MS = 30_000;
 
 export function KitchenLayout(): ReactNode {

@@ -46,9 +46,11 @@ export function LineFace({ line, product, done, remark }: LineFaceProps): ReactN
       <Text variant={narrow ? "quantity" : "display"} tone={tone}>
         {formatNumber(line.quantity)}
       </Text>
-      <Text variant="caption" tone="muted" style={!narrow && { minWidth: 44 }}>
-        {line.unit}
-      </Text>
+      {!(narrow && batches) && (
+        <Text variant="caption" tone="muted" style={!narrow && { minWidth: 44 }}>
+          {line.unit}
+        </Text>
+      )}
     </Inline>
   );
   return (

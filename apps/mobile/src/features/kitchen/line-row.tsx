@@ -58,7 +58,7 @@ export function LineRow({ day, line, onEdit }: LineRowProps): ReactNode {
           aria-checked={checked}
           aria-label={spoken.filter(Boolean).join(", ")}
           onPress={() => day.record({ type: "check", productId, kind, on: !checked })}
-          style={{ flex: 1 }}
+          style={{ flex: 1, userSelect: "none" }}
         >
           <Inline gap={narrow ? "md" : "lg"}>
             <CheckMark checked={checked} />

@@ -17,7 +17,7 @@ import { BakeDialog } from "./bake-dialog";
 import type { Line } from "./kitchen-view";
 import { keyOfLine } from "./line-face";
 import { isChecked, LineRow } from "./line-row";
-import { bySection, SectionList } from "./section-list";
+import { bySection, SectionList, useIsNarrow } from "./section-list";
 import { SectionRail } from "./section-rail";
 import { SheetFooter } from "./sheet-footer";
 import { RefusedChanges } from "./sync-status";
@@ -27,7 +27,7 @@ import { useKitchen, useWorkDay, type WorkDay } from "./use-kitchen";
 export function SheetScreen(): ReactNode {
   const { today } = useKitchen();
   const day = useWorkDay(today);
-  // The turn of the day is the one moment at which a reload disturbs nobody.
+  // A reload disturbs nobody as the day turns, or on coming back to the sheet after that.
   const [openedOn] = useState(today);
   const stale = useIsFocused() && today !== openedOn;
   useEffect(() => {
@@ -53,13 +53,14 @@ function DaySheet({ day }: { day: WorkDay }): ReactNode {
   const missed = useMissedCount(day);
   const refused = useSignal(queue.entries).some((entry) => entry.refusal !== undefined);
 
+  const narrow = useIsNarrow();
   const sections = bySection(day.lines);
   const railed = useIsLaptop() && sections.size > 1;
   const section = railed && chosen !== null && sections.has(chosen) ? chosen : null;
   const progressOf = (lines: Line[]): string => {
     return `${lines.filter((line) => isChecked(day, line)).length}/${lines.length}`;
   };
-  const progress = day.lines.length > 0 ? ` · ${progressOf(day.lines)} done` : "";
+  const progress = day.lines.length > 0 ? `${progressOf(day.lines)} done` : "";
   const isDraft = day.status === "draft" && day.lines.length > 0;
 
   const notices = (refused || isDraft) && (
@@ -77,8 +78,8 @@ function DaySheet({ day }: { day: WorkDay }): ReactNode {
 
   return (
     <Screen
-      title={formatDay(day.date, "long")}
-      subtitle={view.storeName + progress}
+      title={formatDay(day.date, narrow ? "medium" : "long")}
+      subtitle={[narrow ? "" : view.storeName, progress].filter(Boolean).join(" · ")}
       back={false}
       width="wide"
       scroll={false}
@@ -139,7 +140,9 @@ function DaySheet({ day }: { day: WorkDay }): ReactNode {
 
 function NoSheet({ closed }: { closed: boolean }): ReactNode {
   if (closed) {
-    return <Empty icon={DoorClosed} title="Closed today." message="Tomorrow's draft is below." />;
+    return (
+      <Empty icon={DoorClosed} title="Closed today." message="Open Tomorrow for the next draft." />
+    );
   }
   return (
     <Empty

@@ -19,8 +19,8 @@ export function TomorrowScreen(): ReactNode {
   const lines = day?.lines ?? [];
   return (
     <Screen
-      title="Tomorrow's draft"
-      subtitle={formatDay(date, "long")}
+      title="Tomorrow"
+      subtitle={`Draft · ${formatDay(date)}`}
       back="/kitchen"
       scroll={false}
       query={query}

@@ -40,12 +40,14 @@ export interface WorkDay extends DayView {
   timeOf: (at: number) => Time;
 }
 
-function eventsOf(day: DayView, entries: Entry[]): KitchenEvent[] {
-  const own = entries.flatMap(({ event, refusal }) => {
-    return event.date === day.date && refusal === undefined ? [event] : [];
+/** The server's events, and those of the tablet's own that were not saved by the time of `view`. */
+function eventsOf(view: KitchenView, day: DayView, entries: Entry[]): KitchenEvent[] {
+  const own = entries.flatMap(({ event, refusal, receivedAt = Infinity }) => {
+    const counts = event.date === day.date && refusal === undefined && receivedAt >= view.now;
+    // The server brings a time from the future back to the present, and so must this.
+    return counts ? [{ ...event, at: Math.min(event.at, receivedAt) }] : [];
   });
-  // Where both have an event, the server's copy has the time that counts.
-  return [...new Map([...own, ...day.events].map((event) => [event.id, event])).values()];
+  return [...day.events, ...own];
 }
 
 /** Nothing for a day that the tablet has not been told about. */
@@ -55,13 +57,13 @@ export function useWorkDay(date: Day): WorkDay | undefined {
   return useMemo(() => {
     const day = view.days.find((each) => each.date === date);
     if (!day) return undefined;
-    const { products, notes } = foldDay(eventsOf(day, entries));
+    const { products, notes } = foldDay(eventsOf(view, day, entries));
     return {
       ...day,
       recordOf: (productId) => products.get(productId) ?? NOTHING_RECORDED,
       noteChanges: notes,
       record(...actions) {
-        const { at, turn } = nextStamp(eventsOf(day, queue.entries.get()), serverNow(view));
+        const { at, turn } = nextStamp(eventsOf(view, day, queue.entries.get()), serverNow(view));
         queue.add(actions.map((action) => ({ ...action, id: newId(), date, at, turn })));
       },
       timeOf: (at) => timeFromMinutes(MINUTES_PER_DAY * 1.5 + (at - day.noonAt) / 60_000),
