@@ -31,7 +31,7 @@ export async function currentAlerts(services: Services, storeId?: string): Promi
     kind: "sales_stopped",
     since: sales.lastSales,
     title: "Sales have stopped arriving",
-    message: `The last are from ${inWords.format(new Date(sales.lastSales))}. Check the till's link or bring in a new export, so that sheets stay accurate. If you were closed, mark those days in Calendar.`,
+    message: `The last are from ${inWords.format(new Date(sales.lastSales))}. Check the till's link or bring in a new export, so that sheets stay accurate.`,
   }));
   return [...late, ...stopped];
 }
