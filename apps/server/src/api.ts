@@ -1,6 +1,7 @@
 import { accountRoutes } from "./features/account/routes.ts";
 import { alertRoutes } from "./features/alerts/routes.ts";
 import { kitchenRoutes } from "./features/kitchen/routes.ts";
+import { salesRoutes } from "./features/sales/routes.ts";
 import { signInRoutes } from "./features/sign-in/routes.ts";
 import { photoRoutes } from "./features/photos/routes.ts";
 import { staffRoutes } from "./features/staff/routes.ts";
@@ -16,7 +17,8 @@ export const api = router()
   .route("/", alertRoutes)
   .route("/", staffRoutes)
   .route("/", supportRoutes)
-  .route("/", photoRoutes);
+  .route("/", photoRoutes)
+  .route("/", salesRoutes);
 
 /** All that the app takes from the server. */
 export type Api = typeof api;

@@ -1,6 +1,8 @@
 import { mailAlerts } from "./features/alerts/alerts.ts";
 import { refreshJob, refreshLeftBehind } from "./features/changes/refresh.ts";
 import { forgetOldEvents } from "./features/kitchen/receive-queue.ts";
+import { followHours } from "./features/sales/follow-hours.ts";
+import { importUpload, sweepUploads } from "./features/sales/upload-jobs.ts";
 import { mailCode } from "./features/sign-in/request-code.ts";
 import { warnOfSupportDeadlines } from "./features/support/operator.ts";
 import type { Job } from "./platform/jobs.ts";
@@ -14,4 +16,7 @@ export const JOBS: Job[] = [
   refreshLeftBehind,
   mailAlerts,
   forgetOldEvents,
+  importUpload,
+  sweepUploads,
+  followHours,
 ];

@@ -1,6 +1,6 @@
 import type { Day } from "@daybake/core/days";
 import { Refusal } from "@daybake/core/refusal";
-import type { FileAnswers, FileShape } from "@daybake/core/till-files";
+import { type FileAnswers, type FileShape, mergeAnswers } from "@daybake/core/till-files";
 import { wordKey } from "./cells/names.ts";
 import { foundColumns, type Layout } from "./layout/layout.ts";
 import { isTotalsLabel, startsWithTotalsLabel } from "./layout/marks.ts";
@@ -34,6 +34,10 @@ export interface UnreadRow {
   /** Only where several sheets were read. */
   sheet?: string;
   reason: string;
+}
+
+export function describeUnread({ line, sheet, reason }: UnreadRow): string {
+  return `Line ${line}${sheet ? ` of "${sheet}"` : ""}: ${reason}`;
 }
 
 export interface Reading {
@@ -119,6 +123,8 @@ export async function readSales(bytes: Uint8Array, options: ReadOptions): Promis
   }
 
   locations.check();
+  // A later file of a few days may have no date that settles it.
+  reading.answers = mergeAnswers(answers, { dateOrder: spelling.dateOrder });
   if (reading.lines === 0) {
     const [first] = reading.unread;
     const cause = first ? ` Line ${first.line}: ${first.reason}` : "";

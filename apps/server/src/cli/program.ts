@@ -13,6 +13,8 @@ const COMMANDS = new Map<string, () => Promise<CommandFile>>([
   ["backtest", () => import("./backtest.ts")],
   ["backup", () => import("./backup.ts")],
   ["restore", () => import("./restore.ts")],
+  ["import", () => import("./import.ts")],
+  ["imports", () => import("./imports.ts")],
   ["unlock", () => import("./unlock.ts")],
 ]);
 

@@ -39,7 +39,7 @@ export class Locations {
   check(): void {
     const locations = [...this.names.values()];
     const isSettled = this.chosen ? this.names.has(this.chosen) : locations.length < 2;
-    if (isSettled || this.chosen === ALL_LOCATIONS) return;
+    if (isSettled || this.chosen === ALL_LOCATIONS || locations.length + this.leftOut === 0) return;
     const cause = this.chosen ? `no sales for "${this.chosen}"` : "sales of several locations";
     const message = `This file has ${cause}. Its locations are: ${locations.join(", ") || "none"}.`;
     throw new FileNeedsAnswer({ kind: "location", message, locations });

@@ -35,7 +35,7 @@ export class Spelling {
   readonly time = memo(parseTime);
   private readonly readings = memo(numberReadings);
   private readonly tables: SalesTable[];
-  private dateOrder: DateOrder | undefined;
+  dateOrder: DateOrder | undefined;
   private decimalMark: DecimalMark | undefined;
 
   constructor(tables: SalesTable[]) {

@@ -42,6 +42,10 @@ export interface MenuTables {
     /** Units of the product in one of this item: 6 for a six-pack, 0.125 for a slice. */
     multiplier: Generated<number>;
     reviewed: Generated<boolean>;
+    /** The till's own id of the item, which outlasts a change of its name. */
+    code: string | null;
+    /** Long unsold when it arrived. While unreviewed, it gets a product if it sells again. */
+    dormant: Generated<boolean>;
   };
 }
 
