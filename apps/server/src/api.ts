@@ -4,6 +4,7 @@ import { kitchenRoutes } from "./features/kitchen/routes.ts";
 import { salesRoutes } from "./features/sales/routes.ts";
 import { signInRoutes } from "./features/sign-in/routes.ts";
 import { photoRoutes } from "./features/photos/routes.ts";
+import { sheetRoutes } from "./features/sheets/routes.ts";
 import { staffRoutes } from "./features/staff/routes.ts";
 import { supportRoutes } from "./features/support/routes.ts";
 import { healthRoutes } from "./platform/http/health.ts";
@@ -15,6 +16,7 @@ export const api = router()
   .route("/", accountRoutes)
   .route("/", kitchenRoutes)
   .route("/", alertRoutes)
+  .route("/", sheetRoutes)
   .route("/", staffRoutes)
   .route("/", supportRoutes)
   .route("/", photoRoutes)

@@ -3,6 +3,7 @@ import { refreshJob, refreshLeftBehind } from "./features/changes/refresh.ts";
 import { forgetOldEvents } from "./features/kitchen/receive-queue.ts";
 import { followHours } from "./features/sales/follow-hours.ts";
 import { importUpload, sweepUploads } from "./features/sales/upload-jobs.ts";
+import { findDueSheets, sheetJob } from "./features/sheets/sheet-job.ts";
 import { mailCode } from "./features/sign-in/request-code.ts";
 import { warnOfSupportDeadlines } from "./features/support/operator.ts";
 import type { Job } from "./platform/jobs.ts";
@@ -14,6 +15,8 @@ export const JOBS: Job[] = [
   warnOfSupportDeadlines,
   refreshJob,
   refreshLeftBehind,
+  findDueSheets,
+  sheetJob,
   mailAlerts,
   forgetOldEvents,
   importUpload,

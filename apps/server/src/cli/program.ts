@@ -9,6 +9,7 @@ type CommandFile = { register(program: Command, terminal: Terminal, run: RunComm
 const COMMANDS = new Map<string, () => Promise<CommandFile>>([
   ["serve", () => import("./serve.ts")],
   ["store", () => import("./store.ts")],
+  ["sheet", () => import("./sheet.ts")],
   ["support", () => import("./support.ts")],
   ["backtest", () => import("./backtest.ts")],
   ["backup", () => import("./backup.ts")],

@@ -3,6 +3,7 @@ import type { Day } from "@daybake/core/days";
 import { takeTurn } from "../../platform/database/lock.ts";
 import { enqueue, EVERY_MINUTE, type Job } from "../../platform/jobs.ts";
 import { atomically, type Services } from "../../platform/services.ts";
+import { refreshDrafts } from "../sheets/drafts.ts";
 import { findStore } from "../stores/find-store.ts";
 
 /** As `since`, for a change that reaches all of history, such as a till item's new product. */
@@ -21,8 +22,15 @@ export async function storeChanged(
   await enqueue(services, refreshJob, { storeId });
 }
 
-/** Brings figures and drafts up to date. With nothing to do it costs one query, so reads call it. */
-export async function refreshStore(outer: Services, storeId: string): Promise<void> {
+/**
+ * Brings figures and drafts up to date. With nothing to do it costs one query, so reads call it.
+ * A caller that must store no sheet leaves the drafts for `"later"`, to the job.
+ */
+export async function refreshStore(
+  outer: Services,
+  storeId: string,
+  { drafts = "now" }: { drafts?: "now" | "later" } = {},
+): Promise<void> {
   const pending = outer.db.selectFrom("storeChanges").select("id").where("storeId", "=", storeId);
   if (!(await pending.limit(1).executeTakeFirst())) return;
 
@@ -38,6 +46,8 @@ export async function refreshStore(outer: Services, storeId: string): Promise<vo
 
     const [since] = changes.flatMap((change) => change.since ?? []).toSorted();
     services.log.debug({ storeId, since }, "Refreshing figures and drafts");
+    if (drafts === "now") await refreshDrafts(services, store);
+    else await storeChanged(services, storeId);
   });
 }
 

@@ -6,6 +6,8 @@ create table sheets (
   status text not null check (status in ('pending', 'ready')),
   ready_at timestamptz,
   weather_summary text not null,
+  basis text not null default '',
+  offer jsonb,
   unique (store_id, date),
   check ((status = 'ready') = (ready_at is not null))
 );
@@ -21,10 +23,13 @@ create table sheet_items (
   unit text not null,
   quantity integer not null check (quantity >= 0),
   planned_quantity integer not null check (planned_quantity >= 0),
+  edited boolean not null default false,
+  why jsonb,
   changed_at timestamptz,
   checked_at timestamptz,
   unique (sheet_id, product_id, kind)
 );
+create index on sheet_items (product_id);
 
 create table orders (
   id uuid primary key default gen_random_uuid(),

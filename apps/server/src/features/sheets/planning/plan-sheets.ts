@@ -1,0 +1,127 @@
+import { hash } from "node:crypto";
+import { addDays, type Day, type DayRange, daysBetween, eachDay } from "@daybake/core/days";
+import type { LineKind } from "@daybake/core/kitchen-events";
+import type { Opening } from "@daybake/core/stock";
+import { type DayPlan, planDays } from "@daybake/planner";
+import type { Product } from "../../../platform/database/tables/menu.ts";
+import type { Why } from "../../../platform/database/tables/sheets.ts";
+import type { Store } from "../../../platform/database/tables/stores.ts";
+import type { Services } from "../../../platform/services.ts";
+import { carriedStock } from "../../kitchen/carried-stock.ts";
+import { type OrderDue, ordersDue } from "./orders.ts";
+import { type PlannerInput, plannerInput } from "./planner-input.ts";
+
+const NO_WEATHER = "Weather unavailable.";
+
+export interface PlannedLine {
+  productId: string;
+  kind: LineKind;
+  position: number;
+  section: string;
+  name: string;
+  unit: string;
+  quantity: number;
+  why: Why | null;
+}
+
+type MenuLine = PlannedLine & Pick<Product, "batchSize" | "batchName">;
+
+export interface PlannedSheet {
+  date: Day;
+  closed: boolean;
+  /** False for a store that has nothing to plan yet. */
+  hasMenu: boolean;
+  weatherSummary: string;
+  /** Changes with the day's hints, hours, events, orders, menu, stock and sales; not its weather. */
+  basis: string;
+  lines: MenuLine[];
+}
+
+type Stock = Map<string, Map<Day, Opening>>;
+
+/** Each item starts with what is still good on the first day that offers it. */
+function planWithStock(input: PlannerInput, range: DayRange, stock: Stock): DayPlan[] {
+  const first = daysBetween(input.firstDay, range.from);
+  const dates = eachDay(range);
+  const items = input.items.map((item) => {
+    const offeredOn = dates.find((_, ahead) => {
+      return input.calendar[first + ahead]?.openShare !== 0 && !item.notOffered?.[first + ahead];
+    });
+    const carriedIn = stock.get(item.id)?.get(offeredOn ?? "")?.carriedIn;
+    return { ...item, terms: { ...item.terms, carriedIn } };
+  });
+  return planDays({ ...input, items }, range);
+}
+
+function planRange(input: PlannerInput, range: DayRange, stock: Stock): DayPlan[] {
+  const next = addDays(range.from, 1);
+  const keptTonight = stock.values().some((openings) => openings.get(next)?.carriedIn);
+  if (!keptTonight) return planWithStock(input, range, stock);
+  // The planner takes stock once a run, so the closing count needs a second to lower the drafts.
+  return [
+    ...planWithStock(input, { from: range.from, to: range.from }, stock),
+    ...planWithStock(input, { from: next, to: range.to }, stock),
+  ];
+}
+
+function linesOf({ products }: PlannerInput, plan: DayPlan, orders: OrderDue[]): MenuLine[] {
+  const plans = new Map(plan.items.map((item) => [item.id, item]));
+  const ordered = Map.groupBy(orders, (order) => order.productId);
+  const names = new Map(products.map(({ id, name }) => [id, name]));
+
+  return products.flatMap(({ id: productId, section, name, unit, batchSize, batchName }, index) => {
+    const lines: MenuLine[] = [];
+    const line = { productId, section, name, unit, batchSize, batchName };
+    const item = plans.get(productId);
+    if (item?.offered) {
+      const reasons = item.reasons.map((reason) => {
+        return reason.kind === "sells-like"
+          ? { ...reason, name: names.get(reason.name ?? "") }
+          : reason;
+      });
+      const why = {
+        expected: Number(item.expected.toFixed(2)),
+        low: item.low,
+        high: item.high,
+        reasons,
+      };
+      lines.push({ ...line, kind: "walk_in", position: 2 * index, quantity: item.quantity, why });
+    }
+    const quantity = ordered.get(productId)?.reduce((sum, order) => sum + order.quantity, 0);
+    if (quantity)
+      lines.push({ ...line, kind: "order", position: 2 * index + 1, quantity, why: null });
+    return lines;
+  });
+}
+
+/** The sheet for each day of `range`, from the sales before it. It writes nothing. */
+export async function planSheets(
+  services: Services,
+  store: Store,
+  range: DayRange,
+): Promise<PlannedSheet[]> {
+  const input = await plannerInput(services, store, range);
+  const stock = await carriedStock(services, store.id, range);
+  const orders = Map.groupBy(await ordersDue(services, store.id, range), (order) => order.date);
+
+  return planRange(input, range, stock).map((plan) => {
+    const date = plan.day;
+    const { openShare, hints, events, schoolHoliday } =
+      input.calendar[daysBetween(input.firstDay, date)] ?? {};
+    const closed = openShare === 0;
+    const due = orders.get(date) ?? [];
+    const told = [
+      { openShare, hints, events, schoolHoliday, due, stance: store.stance },
+      input.lastReported,
+      input.products.map((product) => [product, stock.get(product.id)?.get(date)?.carriedIn]),
+    ];
+    return {
+      date,
+      closed,
+      hasMenu: input.products.some((product) => !product.retired),
+      weatherSummary: NO_WEATHER,
+      basis: hash("sha1", JSON.stringify(told), "base64url"),
+      lines: closed ? [] : linesOf(input, plan, due),
+    };
+  });
+}
