@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/features/frame/not-found-screen";
+export { TodayScreen as default } from "@/features/sheets/today-screen";

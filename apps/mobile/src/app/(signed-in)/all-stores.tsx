@@ -1,0 +1,1 @@
+export { AllStoresScreen as default } from "@/features/sheets/all-stores-screen";

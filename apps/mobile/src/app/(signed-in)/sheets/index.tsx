@@ -1,0 +1,1 @@
+export { DaysAheadScreen as default } from "@/features/sheets/days-ahead-screen";
