@@ -7,6 +7,7 @@ create table day_stats (
   waste_value bigint,
   leftover_cost bigint,
   missed_sales_estimate bigint,
+  estimated boolean not null default false,
   sold_out jsonb not null default '[]',
   closed_check text not null default 'none'
     check (closed_check in ('none', 'asked', 'closed', 'partial', 'open')),
@@ -23,6 +24,10 @@ create table product_days (
   made integer,
   discarded integer,
   kept integer,
+  trade_passed real,
+  waste_value bigint,
+  leftover_cost bigint,
+  missed_sales_estimate bigint,
   primary key (store_id, date, product_id)
 );
 `;

@@ -14,6 +14,8 @@ export interface FigureTables {
     wasteValue: Money | null;
     leftoverCost: Money | null;
     missedSalesEstimate: Money | null;
+    /** Whether waste was inferred without a closing count, or valued at an assumed cost. */
+    estimated: Generated<boolean>;
     soldOut: Json<{ item: string; at: Time }[]>;
     closedCheck: Generated<"none" | "asked" | "closed" | "partial" | "open">;
   };
@@ -29,5 +31,10 @@ export interface FigureTables {
     made: number | null;
     discarded: number | null;
     kept: number | null;
+    /** The share of the product's usual trade that had passed when it sold out. */
+    tradePassed: number | null;
+    wasteValue: Money | null;
+    leftoverCost: Money | null;
+    missedSalesEstimate: Money | null;
   };
 }

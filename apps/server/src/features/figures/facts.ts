@@ -1,0 +1,111 @@
+import { addDays, type Day, type DayRange } from "@daybake/core/days";
+import type { Money } from "@daybake/core/money";
+import { type Pace, paceOf } from "@daybake/planner";
+import { sql } from "kysely";
+import type { Services } from "../../platform/services.ts";
+
+const PACE_DAYS = 56;
+
+export interface TillDay {
+  date: Day;
+  total: Money | null;
+  lastSaleMinute: number | null;
+}
+
+/** All that is on record of one product on one day. */
+export interface ProductFacts {
+  date: Day;
+  productId: string;
+  name: string;
+  shelfLifeDays: number;
+  price: Money | null;
+  cost: Money | null;
+  /** Without the orders that pass through the till. */
+  tillSold: number;
+  lastSaleMinute: number | null;
+  onSheet: number | null;
+  made: number | null;
+  extraMade: number;
+  soldOutAt: Date | null;
+  discarded: number | null;
+  kept: number | null;
+}
+
+export async function tillDays({ db }: Services, storeId: string, from: Day): Promise<Map<Day, TillDay>> {
+  const { rows } = await sql<TillDay>`
+    select date, sum(revenue) as total, max(last_sale_minute) as last_sale_minute
+    from daily_sales where store_id = ${storeId} and date >= ${from} group by date`.execute(db);
+  return new Map(rows.map((row) => [row.date, row]));
+}
+
+/** The first and last day with sales or a closing count. */
+export async function reportedSpan({ db }: Services, storeId: string): Promise<DayRange | undefined> {
+  const { rows } = await sql<DayRange>`
+    select min(date) as "from", max(date) as "to" from (
+      select date from daily_sales where store_id = ${storeId}
+      union all select date from kitchen_days where store_id = ${storeId} and kept is not null
+    ) reported having count(*) > 0`.execute(db);
+  return rows[0];
+}
+
+/** A row for each day of `range` and each product, from the first day that the product is seen. */
+export async function productFacts({ db }: Services, storeId: string, { from, to }: DayRange): Promise<ProductFacts[]> {
+  const { rows } = await sql<ProductFacts>`
+    with sales as (
+      select date, product_id, sum(quantity * multiplier) as units, max(last_sale_minute) as last_sale_minute
+      from daily_sales join till_items on till_items.id = till_item_id
+      where daily_sales.store_id = ${storeId} and date between ${from} and ${to}
+      group by date, product_id
+    ), records as (
+      select * from kitchen_days where store_id = ${storeId} and date between ${from} and ${to}
+    ), lines as (
+      select date, product_id, quantity from sheets join sheet_items on sheet_id = sheets.id
+      where store_id = ${storeId} and date between ${from} and ${to} and status = 'ready' and kind = 'walk_in'
+    ), seen as (
+      select product_id, min(date) as since from (
+        select date, product_id from product_days where store_id = ${storeId} and date < ${from}
+        union all select date, product_id from sales
+        union all select date, product_id from records
+      ) sightings group by product_id
+    ), days as (
+      select ${from}::date + n as date from generate_series(0, ${to}::date - ${from}::date) n
+    ), ordered as (
+      select date, product_id, sum(quantity) as units
+      from days, orders join order_lines on order_id = orders.id
+      where store_id = ${storeId} and through_till and extract(dow from date) = any(weekdays)
+        and date between first_date and coalesce(last_date, date)
+      group by date, product_id
+    )
+    select date, product_id, name, shelf_life_days,
+      coalesce(past.price, products.price) as price, coalesce(past.cost, products.cost) as cost,
+      greatest(coalesce(sales.units, 0) - coalesce(ordered.units, 0), 0) as till_sold, last_sale_minute,
+      lines.quantity as on_sheet, made, coalesce(extra_made, 0) as extra_made, sold_out_at, discarded, kept
+    from seen join days on date >= since
+    left join sales using (date, product_id)
+    left join records using (date, product_id)
+    left join lines using (date, product_id)
+    left join ordered using (date, product_id)
+    join products on products.id = product_id
+    left join lateral (
+      select price, cost from past_prices
+      where past_prices.product_id = products.id and until >= date order by until limit 1
+    ) past on true`.execute(db);
+  return rows;
+}
+
+/** How each product sells through the day, by its id. One that sells little borrows the store's. */
+export async function paces({ db }: Services, storeId: string, last: Day): Promise<(productId: string) => Pace | null> {
+  const { rows } = await sql<{ productId: string | null; hour: number; units: number }>`
+    select product_id, hour - 1 as hour, sum(units * multiplier) as units
+    from daily_sales join till_items on till_items.id = till_item_id,
+      unnest(by_hour) with ordinality as hours (units, hour)
+    where daily_sales.store_id = ${storeId} and date between ${addDays(last, 1 - PACE_DAYS)} and ${last} and units > 0
+    group by product_id, hour`.execute(db);
+  const quarters = (hours: typeof rows) =>
+    hours.flatMap(({ hour, units }) => [0, 15, 30, 45].map((minute) => ({ minute: hour * 60 + minute, units: units / 4 })));
+  const ofStore = paceOf(quarters(rows));
+  const own = new Map(
+    Array.from(Map.groupBy(rows, (row) => row.productId), ([id, hours]) => [id, paceOf(quarters(hours), ofStore)]),
+  );
+  return (productId) => own.get(productId) ?? ofStore;
+}

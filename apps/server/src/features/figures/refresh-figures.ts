@@ -1,0 +1,113 @@
+import { addDays, type Day, type DayRange, eachDay } from "@daybake/core/days";
+import { EARLY_MINUTES, sumKnown } from "@daybake/core/figures";
+import { openMinutes, timeFromMinutes } from "@daybake/core/times";
+import { evenPace, type Hours } from "@daybake/planner";
+import { sql } from "kysely";
+import type { Store } from "../../platform/database/tables/stores.ts";
+import type { Services } from "../../platform/services.ts";
+import { carriedStock } from "../kitchen/carried-stock.ts";
+import { openDays } from "../stores/open-days.ts";
+import { paces, productFacts, reportedSpan, type TillDay, tillDays } from "./facts.ts";
+import { flagLowDays } from "./flag-low-days.ts";
+import { type ProductDay, productDay } from "./product-day.ts";
+
+// Keeps each statement, and the memory behind it, small however long the history is.
+const DAYS_AT_ONCE = 120;
+
+/** Works out `product_days` and `day_stats` again from `since` on, in the caller's transaction. */
+export async function refreshFigures(services: Services, store: Store, since: Day): Promise<void> {
+  const { db } = services;
+  const span = await reportedSpan(services, store.id);
+  await db.deleteFrom("productDays").where("storeId", "=", store.id).where("date", ">=", since).execute();
+  await db
+    .deleteFrom("dayStats")
+    .where("storeId", "=", store.id)
+    .$if(span !== undefined, (query) => query.where(sql<boolean>`date not between ${span?.from} and ${span?.to}`))
+    .execute();
+  if (!span) return;
+
+  // An empty day counts as zero only once a later day is reported, so it is looked at again.
+  const { last } = await db
+    .selectFrom("dayStats")
+    .select((eb) => eb.fn.max<Day | null>("date").as("last"))
+    .where("storeId", "=", store.id)
+    .executeTakeFirstOrThrow();
+  const unsettled = last && last < since ? addDays(last, 1) : since;
+  const from = last && unsettled > span.from ? unsettled : span.from;
+
+  const till = await tillDays(services, store.id, from);
+  const paceOf = await paces(services, store.id, span.to);
+  for (let start = from; start <= span.to; start = addDays(start, DAYS_AT_ONCE)) {
+    const end = addDays(start, DAYS_AT_ONCE - 1);
+    await workOut(services, store, { from: start, to: end < span.to ? end : span.to }, { till, paceOf });
+  }
+  await flagLowDays(services, store.id, from);
+}
+
+async function workOut(
+  services: Services,
+  store: Store,
+  range: DayRange,
+  { till, paceOf }: { till: Map<Day, TillDay>; paceOf: Awaited<ReturnType<typeof paces>> },
+): Promise<void> {
+  const storeId = store.id;
+  const dates = eachDay(range);
+  const open = await openDays(services, dates.map((date) => ({ storeId, date })));
+  const hoursOn = new Map(
+    open.map(({ date, opensAt, closesAt }) => [date, opensAt && closesAt ? openMinutes({ opensAt, closesAt }) : undefined]),
+  );
+  const stock = await carriedStock(services, storeId, range);
+
+  const products = (await productFacts(services, storeId, range)).flatMap((facts) => {
+    const { date, productId } = facts;
+    const hours = hoursOn.get(date);
+    const pace = paceOf(productId) ?? (hours ? evenPace(hours) : null);
+    return productDay(facts, { zone: store.timezone, till: till.get(date), hours, pace, stock: stock.get(productId)?.get(date) }) ?? [];
+  });
+  const productsOn = Map.groupBy(products, (row) => row.date);
+  const days = dates.map((date) => {
+    const rows = productsOn.get(date) ?? [];
+    const empty = rows.length === 0 && hoursOn.has(date) ? 0 : null;
+    const tillDay = till.get(date);
+    const salesTotal = tillDay ? tillDay.total : (sumKnown(rows.map((row) => row.salesValue)) ?? empty);
+    return { date, salesTotal, ...lossesOf(rows), soldOut: soldOutEarly(rows, hoursOn.get(date), tillDay) };
+  });
+
+  await sql`
+    insert into product_days (store_id, date, product_id, sold, sold_out, sold_out_minute, trade_passed,
+      made, discarded, kept, waste_value, leftover_cost, missed_sales_estimate)
+    select ${storeId}, * from json_to_recordset(${JSON.stringify(products)}::text::json) as rows (
+      date date, "productId" uuid, sold real, "soldOut" boolean, "soldOutMinute" smallint, "tradePassed" real,
+      made int, discarded int, kept int, "wasteValue" bigint, "leftoverCost" bigint, "missedSalesEstimate" bigint)
+    on conflict do nothing`.execute(services.db);
+  await services.db
+    .insertInto("dayStats")
+    .values(days.map((day) => ({ ...day, storeId, soldOut: JSON.stringify(day.soldOut) })))
+    .onConflict((conflict) =>
+      conflict.columns(["storeId", "date"]).doUpdateSet((eb) => ({
+        salesTotal: eb.ref("excluded.salesTotal"),
+        wasteValue: eb.ref("excluded.wasteValue"),
+        leftoverCost: eb.ref("excluded.leftoverCost"),
+        missedSalesEstimate: eb.ref("excluded.missedSalesEstimate"),
+        estimated: eb.ref("excluded.estimated"),
+        soldOut: eb.ref("excluded.soldOut"),
+      })),
+    )
+    .execute();
+}
+
+function lossesOf(rows: ProductDay[]) {
+  return {
+    wasteValue: sumKnown(rows.map((row) => row.wasteValue)),
+    leftoverCost: sumKnown(rows.map((row) => row.leftoverCost)),
+    missedSalesEstimate: sumKnown(rows.map((row) => row.missedSalesEstimate)),
+    estimated: rows.some((row) => row.estimated),
+  };
+}
+
+function soldOutEarly(rows: ProductDay[], hours: Hours | undefined, till: TillDay | undefined) {
+  const latest = (hours?.closes ?? till?.lastSaleMinute ?? Infinity) - EARLY_MINUTES;
+  return rows.flatMap(({ name, soldOutMinute: minute }) => {
+    return minute !== null && minute <= latest ? { item: name, at: timeFromMinutes(minute) } : [];
+  });
+}
