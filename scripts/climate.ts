@@ -8,16 +8,26 @@ const MISSING = -99.9;
 const NEIGHBOURS = [-1, 0, 1];
 
 /** By id, latitude and longitude, since ids repeat. */
-function readStations(element: string): Map<string, { lat: number; lon: number; months: number[] }> {
-  const text = readFileSync(join(process.argv[2] ?? ".", `wmo_normals_9120_${element}.csv`), "utf8");
-  const stations = text.trim().split("\n").slice(1).flatMap((line) => {
-    const cells = line.split(",").map(Number);
-    const [id, lat = NaN, lon = NaN] = [cells[2], cells[4], cells[5]];
-    // From the end, since a station's name may hold a comma.
-    const months = cells.slice(-13, -1);
-    const sound = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && months.every((value) => value > MISSING);
-    return sound ? [[`${id} ${lat} ${lon}`, { lat, lon, months }] as const] : [];
-  });
+function readStations(
+  element: string,
+): Map<string, { lat: number; lon: number; months: number[] }> {
+  const text = readFileSync(
+    join(process.argv[2] ?? ".", `wmo_normals_9120_${element}.csv`),
+    "utf8",
+  );
+  const stations = text
+    .trim()
+    .split("\n")
+    .slice(1)
+    .flatMap((line) => {
+      const cells = line.split(",").map(Number);
+      const [id, lat = NaN, lon = NaN] = [cells[2], cells[4], cells[5]];
+      // From the end, since a station's name may hold a comma.
+      const months = cells.slice(-13, -1);
+      const sound =
+        Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && months.every((value) => value > MISSING);
+      return sound ? [[`${id} ${lat} ${lon}`, { lat, lon, months }] as const] : [];
+    });
   return new Map(stations);
 }
 
@@ -38,7 +48,10 @@ for (const [key, { lat, lon, months }] of readStations("TAVG")) {
 const means = Array.from(cells, ([cell, stations]) => {
   const weights = stations.reduce((sum, { weight }) => sum + weight, 0);
   const mean = (index: number): number =>
-    Math.round(stations.reduce((sum, { weight, values }) => sum + weight * (values[index] ?? 0), 0) / weights);
+    Math.round(
+      stations.reduce((sum, { weight, values }) => sum + weight * (values[index] ?? 0), 0) /
+        weights,
+    );
   return [cell, Array.from({ length: 24 }, (_, index) => mean(index)).join(" ")];
 });
 writeFileSync(OUTPUT, JSON.stringify(Object.fromEntries(means)));

@@ -31,7 +31,9 @@ export function wastePercent(days: readonly DayFigures[]): number | null {
   return sales > 0 ? Math.round((1000 * waste) / sales) / 10 : null;
 }
 
-export function moneyLeftOnTable(days: readonly Pick<DayFigures, "leftoverCost" | "missedSalesEstimate">[]): Money | null {
+export function moneyLeftOnTable(
+  days: readonly Pick<DayFigures, "leftoverCost" | "missedSalesEstimate">[],
+): Money | null {
   return sumKnown(days.flatMap((day) => [day.leftoverCost, day.missedSalesEstimate]));
 }
 
@@ -54,5 +56,7 @@ export function lastDays(today: Day, count: number): DayRange {
 
 /** The last twelve complete weeks, oldest first. */
 export function trendWeeks(today: Day): DayRange[] {
-  return Array.from({ length: TREND_WEEKS }, (_, index) => weekOf(addDays(today, 7 * (index - TREND_WEEKS))));
+  return Array.from({ length: TREND_WEEKS }, (_, index) =>
+    weekOf(addDays(today, 7 * (index - TREND_WEEKS))),
+  );
 }

@@ -8,6 +8,7 @@ type CommandFile = { register(program: Command, terminal: Terminal, run: RunComm
 // Loaded on demand, so that no command pays for another's libraries.
 const COMMANDS = new Map<string, () => Promise<CommandFile>>([
   ["serve", () => import("./serve.ts")],
+  ["demo", () => import("./demo.ts")],
   ["store", () => import("./store.ts")],
   ["sheet", () => import("./sheet.ts")],
   ["support", () => import("./support.ts")],

@@ -3,6 +3,7 @@ import type { Day } from "@daybake/core/days";
 import { takeTurn } from "../../platform/database/lock.ts";
 import { enqueue, EVERY_MINUTE, type Job } from "../../platform/jobs.ts";
 import { atomically, type Services } from "../../platform/services.ts";
+import { refreshFigures } from "../figures/refresh-figures.ts";
 import { refreshDrafts } from "../sheets/drafts.ts";
 import { findStore } from "../stores/find-store.ts";
 
@@ -45,7 +46,7 @@ export async function refreshStore(
     if (!store || changes.length === 0) return;
 
     const [since] = changes.flatMap((change) => change.since ?? []).toSorted();
-    services.log.debug({ storeId, since }, "Refreshing figures and drafts");
+    if (since) await refreshFigures(services, store, since);
     if (drafts === "now") await refreshDrafts(services, store);
     else await storeChanged(services, storeId);
   });

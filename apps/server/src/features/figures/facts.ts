@@ -31,7 +31,11 @@ export interface ProductFacts {
   kept: number | null;
 }
 
-export async function tillDays({ db }: Services, storeId: string, from: Day): Promise<Map<Day, TillDay>> {
+export async function tillDays(
+  { db }: Services,
+  storeId: string,
+  from: Day,
+): Promise<Map<Day, TillDay>> {
   const { rows } = await sql<TillDay>`
     select date, sum(revenue) as total, max(last_sale_minute) as last_sale_minute
     from daily_sales where store_id = ${storeId} and date >= ${from} group by date`.execute(db);
@@ -39,7 +43,10 @@ export async function tillDays({ db }: Services, storeId: string, from: Day): Pr
 }
 
 /** The first and last day with sales or a closing count. */
-export async function reportedSpan({ db }: Services, storeId: string): Promise<DayRange | undefined> {
+export async function reportedSpan(
+  { db }: Services,
+  storeId: string,
+): Promise<DayRange | undefined> {
   const { rows } = await sql<DayRange>`
     select min(date) as "from", max(date) as "to" from (
       select date from daily_sales where store_id = ${storeId}
@@ -49,7 +56,11 @@ export async function reportedSpan({ db }: Services, storeId: string): Promise<D
 }
 
 /** A row for each day of `range` and each product, from the first day that the product is seen. */
-export async function productFacts({ db }: Services, storeId: string, { from, to }: DayRange): Promise<ProductFacts[]> {
+export async function productFacts(
+  { db }: Services,
+  storeId: string,
+  { from, to }: DayRange,
+): Promise<ProductFacts[]> {
   const { rows } = await sql<ProductFacts>`
     with sales as (
       select date, product_id, sum(quantity * multiplier) as units, max(last_sale_minute) as last_sale_minute
@@ -94,7 +105,11 @@ export async function productFacts({ db }: Services, storeId: string, { from, to
 }
 
 /** How each product sells through the day, by its id. One that sells little borrows the store's. */
-export async function paces({ db }: Services, storeId: string, last: Day): Promise<(productId: string) => Pace | null> {
+export async function paces(
+  { db }: Services,
+  storeId: string,
+  last: Day,
+): Promise<(productId: string) => Pace | null> {
   const { rows } = await sql<{ productId: string | null; hour: number; units: number }>`
     select product_id, hour - 1 as hour, sum(units * multiplier) as units
     from daily_sales join till_items on till_items.id = till_item_id,
@@ -102,10 +117,15 @@ export async function paces({ db }: Services, storeId: string, last: Day): Promi
     where daily_sales.store_id = ${storeId} and date between ${addDays(last, 1 - PACE_DAYS)} and ${last} and units > 0
     group by product_id, hour`.execute(db);
   const quarters = (hours: typeof rows) =>
-    hours.flatMap(({ hour, units }) => [0, 15, 30, 45].map((minute) => ({ minute: hour * 60 + minute, units: units / 4 })));
+    hours.flatMap(({ hour, units }) =>
+      [0, 15, 30, 45].map((minute) => ({ minute: hour * 60 + minute, units: units / 4 })),
+    );
   const ofStore = paceOf(quarters(rows));
   const own = new Map(
-    Array.from(Map.groupBy(rows, (row) => row.productId), ([id, hours]) => [id, paceOf(quarters(hours), ofStore)]),
+    Array.from(
+      Map.groupBy(rows, (row) => row.productId),
+      ([id, hours]) => [id, paceOf(quarters(hours), ofStore)],
+    ),
   );
   return (productId) => own.get(productId) ?? ofStore;
 }

@@ -8,7 +8,9 @@ import type { Services } from "../../platform/services.ts";
 export async function flagLowDays({ db }: Services, storeId: string, since: Day): Promise<void> {
   const days = await db
     .selectFrom("dayStats as day")
-    .leftJoin("closures", (join) => join.onRef("closures.storeId", "=", "day.storeId").onRef("closures.date", "=", "day.date"))
+    .leftJoin("closures", (join) =>
+      join.onRef("closures.storeId", "=", "day.storeId").onRef("closures.date", "=", "day.date"),
+    )
     .select(["day.date", "salesTotal", "closedCheck", "closures.kind as closure"])
     .where("day.storeId", "=", storeId)
     .orderBy("day.date")

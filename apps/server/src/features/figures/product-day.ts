@@ -3,7 +3,14 @@ import { type Money, roundMoney } from "@daybake/core/money";
 import { type Opening, unitsLeft, unitsMade, unitsSold } from "@daybake/core/stock";
 import { MINUTES_PER_DAY, minutesOf } from "@daybake/core/times";
 import { localMoment } from "@daybake/core/zones";
-import { ASSUMED_COST_SHARE, type Hours, looksSoldOut, missedUnits, type Pace, tradePassed } from "@daybake/planner";
+import {
+  ASSUMED_COST_SHARE,
+  type Hours,
+  looksSoldOut,
+  missedUnits,
+  type Pace,
+  tradePassed,
+} from "@daybake/planner";
 import type { Selectable } from "kysely";
 import type { Schema } from "../../platform/database/schema.ts";
 import type { ProductFacts, TillDay } from "./facts.ts";
@@ -27,7 +34,11 @@ function worth(units: number | null, each: number | null): Money | null {
 }
 
 /** The crew's word counts first. Without it, a last sale too early to be chance says the same. */
-function sellOutOf(facts: ProductFacts, sold: number, { zone, till, hours, pace }: Setting): { minute: number; passed: number | null } | undefined {
+function sellOutOf(
+  facts: ProductFacts,
+  sold: number,
+  { zone, till, hours, pace }: Setting,
+): { minute: number; passed: number | null } | undefined {
   if (facts.soldOutAt) {
     const { day, time } = localMoment(facts.soldOutAt, zone);
     const minute = daysBetween(facts.date, day) * MINUTES_PER_DAY + minutesOf(time);
@@ -35,7 +46,8 @@ function sellOutOf(facts: ProductFacts, sold: number, { zone, till, hours, pace 
     return { minute: inDay, passed: pace && tradePassed(pace, inDay, hours) };
   }
   const minute = facts.lastSaleMinute;
-  if (facts.discarded || facts.kept || minute === null || !pace || !till?.lastSaleMinute) return undefined;
+  if (facts.discarded || facts.kept || minute === null || !pace || !till?.lastSaleMinute)
+    return undefined;
   // Up to the store's own last sale, so that closing early is not taken for selling out.
   const passed = tradePassed(pace, minute, { opens: 0, closes: till.lastSaleMinute });
   return looksSoldOut(sold, passed) ? { minute, passed } : undefined;
@@ -50,14 +62,18 @@ export function productDay(facts: ProductFacts, setting: Setting): ProductDay | 
   const { carriedIn = 0, expired = 0 } = setting.stock ?? {};
   const made = (facts.made ?? facts.onSheet) === null ? null : unitsMade(facts.onSheet, facts);
   const shelf = { made: made ?? facts.extraMade, carriedIn };
-  const sold = setting.till ? facts.tillSold : unitsSold({ ...shelf, left: (facts.discarded ?? 0) + (kept ?? 0) });
+  const sold = setting.till
+    ? facts.tillSold
+    : unitsSold({ ...shelf, left: (facts.discarded ?? 0) + (kept ?? 0) });
   const sellOut = sellOutOf(facts, sold, setting);
 
   const perishes = facts.shelfLifeDays === 1 && !sellOut;
   const inferred = made === null ? null : Number(perishes) * unitsLeft({ ...shelf, sold });
   const discarded = facts.discarded ?? inferred;
   const wasted = discarded === null ? null : discarded + expired;
-  const missed = sellOut ? missedUnits({ sold, tradePassed: sellOut.passed, expected: facts.onSheet }) : 0;
+  const missed = sellOut
+    ? missedUnits({ sold, tradePassed: sellOut.passed, expected: facts.onSheet })
+    : 0;
   const cost = facts.cost ?? (price === null ? null : price * ASSUMED_COST_SHARE);
 
   return {

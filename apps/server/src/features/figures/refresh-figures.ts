@@ -18,11 +18,17 @@ const DAYS_AT_ONCE = 120;
 export async function refreshFigures(services: Services, store: Store, since: Day): Promise<void> {
   const { db } = services;
   const span = await reportedSpan(services, store.id);
-  await db.deleteFrom("productDays").where("storeId", "=", store.id).where("date", ">=", since).execute();
+  await db
+    .deleteFrom("productDays")
+    .where("storeId", "=", store.id)
+    .where("date", ">=", since)
+    .execute();
   await db
     .deleteFrom("dayStats")
     .where("storeId", "=", store.id)
-    .$if(span !== undefined, (query) => query.where(sql<boolean>`date not between ${span?.from} and ${span?.to}`))
+    .$if(span !== undefined, (query) =>
+      query.where(sql<boolean>`date not between ${span?.from} and ${span?.to}`),
+    )
     .execute();
   if (!span) return;
 
@@ -39,7 +45,12 @@ export async function refreshFigures(services: Services, store: Store, since: Da
   const paceOf = await paces(services, store.id, span.to);
   for (let start = from; start <= span.to; start = addDays(start, DAYS_AT_ONCE)) {
     const end = addDays(start, DAYS_AT_ONCE - 1);
-    await workOut(services, store, { from: start, to: end < span.to ? end : span.to }, { till, paceOf });
+    await workOut(
+      services,
+      store,
+      { from: start, to: end < span.to ? end : span.to },
+      { till, paceOf },
+    );
   }
   await flagLowDays(services, store.id, from);
 }
@@ -52,9 +63,15 @@ async function workOut(
 ): Promise<void> {
   const storeId = store.id;
   const dates = eachDay(range);
-  const open = await openDays(services, dates.map((date) => ({ storeId, date })));
+  const open = await openDays(
+    services,
+    dates.map((date) => ({ storeId, date })),
+  );
   const hoursOn = new Map(
-    open.map(({ date, opensAt, closesAt }) => [date, opensAt && closesAt ? openMinutes({ opensAt, closesAt }) : undefined]),
+    open.map(({ date, opensAt, closesAt }) => [
+      date,
+      opensAt && closesAt ? openMinutes({ opensAt, closesAt }) : undefined,
+    ]),
   );
   const stock = await carriedStock(services, storeId, range);
 
@@ -62,15 +79,30 @@ async function workOut(
     const { date, productId } = facts;
     const hours = hoursOn.get(date);
     const pace = paceOf(productId) ?? (hours ? evenPace(hours) : null);
-    return productDay(facts, { zone: store.timezone, till: till.get(date), hours, pace, stock: stock.get(productId)?.get(date) }) ?? [];
+    return (
+      productDay(facts, {
+        zone: store.timezone,
+        till: till.get(date),
+        hours,
+        pace,
+        stock: stock.get(productId)?.get(date),
+      }) ?? []
+    );
   });
   const productsOn = Map.groupBy(products, (row) => row.date);
   const days = dates.map((date) => {
     const rows = productsOn.get(date) ?? [];
     const empty = rows.length === 0 && hoursOn.has(date) ? 0 : null;
     const tillDay = till.get(date);
-    const salesTotal = tillDay ? tillDay.total : (sumKnown(rows.map((row) => row.salesValue)) ?? empty);
-    return { date, salesTotal, ...lossesOf(rows), soldOut: soldOutEarly(rows, hoursOn.get(date), tillDay) };
+    const salesTotal = tillDay
+      ? tillDay.total
+      : (sumKnown(rows.map((row) => row.salesValue)) ?? empty);
+    return {
+      date,
+      salesTotal,
+      ...lossesOf(rows),
+      soldOut: soldOutEarly(rows, hoursOn.get(date), tillDay),
+    };
   });
 
   await sql`

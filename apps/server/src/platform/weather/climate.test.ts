@@ -8,6 +8,8 @@ test("a place's months follow its own hemisphere", () => {
 });
 
 test("the summary says that it is typical, and says so when there is none", () => {
-  expect(weatherSummary({ lat: 51.45, lon: -2.59 }, "2027-10-05")).toMatch(/^Typical for October: 1[0-2] °C, often rainy$/);
+  expect(weatherSummary({ lat: 51.45, lon: -2.59 }, "2027-10-05")).toMatch(
+    /^Typical for October: 1[0-2] °C, often rainy$/,
+  );
   expect(weatherSummary({ lat: -45, lon: -130 }, "2027-10-05")).toBe("Weather unavailable.");
 });

@@ -7,11 +7,10 @@ import type { Product } from "../../../platform/database/tables/menu.ts";
 import type { Why } from "../../../platform/database/tables/sheets.ts";
 import type { Store } from "../../../platform/database/tables/stores.ts";
 import type { Services } from "../../../platform/services.ts";
+import { weatherSummary } from "../../../platform/weather/climate.ts";
 import { carriedStock } from "../../kitchen/carried-stock.ts";
 import { type OrderDue, ordersDue } from "./orders.ts";
 import { type PlannerInput, plannerInput } from "./planner-input.ts";
-
-const NO_WEATHER = "Weather unavailable.";
 
 export interface PlannedLine {
   productId: string;
@@ -119,7 +118,7 @@ export async function planSheets(
       date,
       closed,
       hasMenu: input.products.some((product) => !product.retired),
-      weatherSummary: NO_WEATHER,
+      weatherSummary: weatherSummary(store, date),
       basis: hash("sha1", JSON.stringify(told), "base64url"),
       lines: closed ? [] : linesOf(input, plan, due),
     };

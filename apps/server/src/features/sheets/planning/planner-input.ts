@@ -34,7 +34,7 @@ interface History {
   last: number;
   days: number[];
   sold: number[];
-  sellOuts: [day: number, minute: number | null][] | null;
+  sellOuts: [day: number, minute: number | null, passed: number | null][] | null;
 }
 
 async function readHistory(services: Services, store: Store, { from, to }: DayRange) {
@@ -43,7 +43,7 @@ async function readHistory(services: Services, store: Store, { from, to }: DayRa
   const { rows } = await sql<History>`
     select product_id, min(day) as first, max(day) as last,
       json_agg(day) as days, json_agg(sold) as sold,
-      json_agg(json_build_array(day, sold_out_minute))
+      json_agg(json_build_array(day, sold_out_minute, trade_passed))
         filter (where sold_out or (made = 0 and sold = 0)) as sell_outs
     from (
       select *, date - ${from}::date as day from product_days
@@ -128,8 +128,9 @@ export async function plannerInput(
     });
     if (product.retired) notOffered.fill(1, firstPlanned);
     const soldOut = new Map(
-      history?.sellOuts?.map(([day, minute]) => {
-        return [day - start, minute === null ? null : calendar.tradePassedAt(day - start, minute)];
+      history?.sellOuts?.map(([day, minute, passed]) => {
+        if (minute === null) return [day - start, null];
+        return [day - start, passed ?? calendar.tradePassedAt(day - start, minute)];
       }),
     );
     const terms = termsOf(store, product);
