@@ -3,6 +3,8 @@ import { alertRoutes } from "./features/alerts/routes.ts";
 import { kitchenRoutes } from "./features/kitchen/routes.ts";
 import { salesRoutes } from "./features/sales/routes.ts";
 import { signInRoutes } from "./features/sign-in/routes.ts";
+import { calendarRoutes } from "./features/calendar/routes.ts";
+import { insightRoutes } from "./features/insights/routes.ts";
 import { photoRoutes } from "./features/photos/routes.ts";
 import { sheetRoutes } from "./features/sheets/routes.ts";
 import { staffRoutes } from "./features/staff/routes.ts";
@@ -14,6 +16,8 @@ export const api = router()
   .route("/", healthRoutes)
   .route("/", signInRoutes)
   .route("/", accountRoutes)
+  .route("/", calendarRoutes)
+  .route("/", insightRoutes)
   .route("/", kitchenRoutes)
   .route("/", alertRoutes)
   .route("/", sheetRoutes)

@@ -3,15 +3,14 @@ import { addDays, eachDay } from "@daybake/core/days";
 import { day, id } from "@daybake/core/fields";
 import { DAYS_AHEAD, progressOf, quantitySchema } from "@daybake/core/sheets";
 import { etag } from "hono/etag";
-import { createMiddleware } from "hono/factory";
 import * as yup from "yup";
 import { todayAt } from "../../platform/clock.ts";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import { allow } from "../../platform/http/gate.ts";
 import { body, params, query } from "../../platform/http/input.ts";
-import { type BaseEnv, router } from "../../platform/http/router.ts";
+import { router } from "../../platform/http/router.ts";
 import type { Services } from "../../platform/services.ts";
-import { refreshStore } from "../changes/refresh.ts";
+import { fresh } from "../changes/fresh.ts";
 import { changeQuantity } from "./change-quantity.ts";
 import { paperHtml, paperOf } from "./paper.ts";
 import { readSheet, readSheets, type Sheet } from "./read-sheet.ts";
@@ -21,12 +20,6 @@ import { explainLine } from "./why.ts";
 
 const dated = yup.object({ date: day().required() });
 const line = params(dated.shape({ productId: id("Item").required() }));
-
-/** Drafts follow every change, so whatever shows one first catches up with the changes. */
-const fresh = createMiddleware<BaseEnv & { Variables: { store: Store } }>(async (c, next) => {
-  await refreshStore(c.var.services, c.var.store.id);
-  await next();
-});
 
 /** Today shows no draft, which someone might take for the sheet. */
 async function readToday(services: Services, store: Store): Promise<Sheet & { sheetTime: string }> {

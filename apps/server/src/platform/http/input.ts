@@ -1,8 +1,10 @@
+import type { Day } from "@daybake/core/days";
 import { parse } from "@daybake/core/fields";
 import { Refusal } from "@daybake/core/refusal";
 import type { Context, Env, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 import type { AnyObjectSchema, InferType } from "yup";
+import { todayAt } from "../clock.ts";
 
 export const MEGABYTE = 1024 * 1024;
 const MAX_JSON_MEGABYTES = 1;
@@ -78,6 +80,17 @@ export function body<Schema extends AnyObjectSchema>(
   megabytes?: number,
 ): Validator<"json", InferType<Schema>, InferType<Schema>> {
   return validator("json", schema, (c) => readJson(c, megabytes));
+}
+
+/** A JSON body whose rules depend on the store's date today. */
+export function datedBody<Schema extends AnyObjectSchema>(
+  schemaOn: (today: Day) => Schema,
+): Validator<"json", InferType<Schema>, InferType<Schema>> {
+  const read: MiddlewareHandler = (c, next) => {
+    const today = todayAt(c.var.store, c.var.services.clock);
+    return validator("json", schemaOn(today), readJson)(c, next);
+  };
+  return read;
 }
 
 /** The query string, read with `c.req.valid("query")`. */

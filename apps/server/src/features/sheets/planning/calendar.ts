@@ -47,7 +47,7 @@ async function storePace({ db }: Services, storeId: string, last: Day): Promise<
   );
 }
 
-function eventsIn({ db }: Services, storeId: string, { from, to }: DayRange) {
+export function eventsIn({ db }: Services, storeId: string, { from, to }: DayRange) {
   return sql<{ date: Day; title: string; kind: string; effect: "busier" | "slower" }>`
     select day::date as date, title, kind, effect
     from local_events,
