@@ -23,8 +23,12 @@
         display: flex;
       }
       :focus-visible {
-        outline: 2px solid light-dark(#b01e2d, #ff8f8a);
+        outline: 2px solid light-dark(#1d1a17, #f3ede3);
         outline-offset: 1px;
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline-offset: -1px;
       }
     </style>
   </head>

@@ -24,7 +24,7 @@ export async function wipeCache(name: string): Promise<void> {
   await AsyncStorage.removeItem(keyOf(name));
 }
 
-function isKept({ meta, state }: Pick<Query, "meta" | "state">): boolean {
+function isKept({ meta, state }: Query): boolean {
   return (
     meta?.kept === true &&
     state.data !== undefined &&

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, Pressable, View } from "react-native";
+import { ActivityIndicator, Pressable, StyleSheet, View } from "react-native";
 import { OFFLINE_WRITE, useIsOffline } from "@/platform/network";
 import { type Glyph, Icon } from "./icon";
 import { Tap } from "./tap";
@@ -60,10 +60,17 @@ export function Button(props: ButtonProps): ReactNode {
     </Tap>
   );
   if (!blocked) return button;
+  // A disabled button takes no presses, so a cover takes them for it.
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => toast.error(OFFLINE_WRITE)}>
-      <View style={{ pointerEvents: "none" }}>{button}</View>
-    </Pressable>
+    <View>
+      {button}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={() => toast.error(OFFLINE_WRITE)}
+      />
+    </View>
   );
 }
 

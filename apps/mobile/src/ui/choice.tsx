@@ -96,7 +96,7 @@ export function Options<Value>({
           key={String(option.value)}
           title={option.label}
           detail={option.detail}
-          leading={<CheckMark checked={option.value === value} />}
+          leading={<CheckMark round checked={option.value === value} />}
           onPress={() => onChange(option.value)}
           state={{ role: "radio", "aria-checked": option.value === value, disabled }}
         />

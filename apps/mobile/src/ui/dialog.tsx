@@ -2,7 +2,9 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSignal } from "@/platform/signal";
 import { IconButton } from "./button";
+import { concealed } from "./concealed";
 import { Inline } from "./layout";
 import { TearEdge } from "./tear-edge";
 import { Text } from "./text";
@@ -25,6 +27,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   const { scale } = useSize();
   return (
     <Modal
+      visible={!useSignal(concealed)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -52,6 +55,8 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
             width: "100%",
             maxWidth: 480 * scale,
             flexShrink: 1,
+            borderWidth: centred ? 1 : 0,
+            borderColor: colors.rule,
             backgroundColor: colors.paper,
           }}
         >

@@ -49,6 +49,8 @@ export function Input({ label, invalid, style, ...props }: InputProps): ReactNod
   );
 }
 
+const NOTHING_CHOSEN = "Choose";
+
 interface PickerButtonProps {
   label: string;
   shown: string | undefined;
@@ -70,7 +72,7 @@ export function PickerButton({
   return (
     <Tap
       {...tap}
-      aria-label={shown ? `${label}: ${shown}` : label}
+      aria-label={`${label}: ${shown ?? NOTHING_CHOSEN}`}
       style={[
         box,
         {
@@ -81,7 +83,7 @@ export function PickerButton({
         },
       ]}
     >
-      <Text tone={shown ? "ink" : "muted"}>{shown ?? "Choose"}</Text>
+      <Text tone={shown ? "ink" : "muted"}>{shown ?? NOTHING_CHOSEN}</Text>
       <Icon glyph={icon} tone="muted" />
     </Tap>
   );

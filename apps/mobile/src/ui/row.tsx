@@ -23,10 +23,10 @@ export interface RowProps {
   /** Opens this screen, and shows a chevron. */
   href?: Href;
   onPress?: () => unknown;
-  /** What a screen reader says in place of the row's texts. */
+  /** What a screen reader says. For voice control, it must contain the row's texts in order. */
   spokenLabel?: string;
   /** For a row that is a switch, a checkbox or a radio button. */
-  state?: Pick<TapProps, "role" | "aria-checked" | "disabled">;
+  state?: Pick<TapProps, "role" | "aria-checked" | "disabled" | "legible">;
 }
 
 export function Row(props: RowProps): ReactNode {

@@ -38,8 +38,6 @@ export function Table<Item>({
         </Text>
       </View>
     ));
-  const spoken = (item: Item): string =>
-    columns.map(({ title, cell }) => `${title} ${cell(item)}`).join(", ");
   return (
     <View role={onPress ? "group" : "table"} aria-label={label}>
       <Inline
@@ -59,7 +57,7 @@ export function Table<Item>({
       {items.map((item) => (
         <View key={keyOf(item)}>
           {onPress ? (
-            <Tap aria-label={spoken(item)} onPress={() => onPress(item)}>
+            <Tap onPress={() => onPress(item)}>
               <Inline style={{ paddingVertical: space.sm }}>{cellsOf(item)}</Inline>
             </Tap>
           ) : (

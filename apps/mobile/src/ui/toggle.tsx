@@ -19,14 +19,14 @@ export function Toggle({ label, value, onChange, disabled, ...row }: ToggleProps
       {...row}
       title={label}
       spokenLabel={label}
-      value={<Slide on={value} />}
+      value={<Slide on={value} disabled={disabled} />}
       onPress={() => onChange(!value)}
-      state={{ role: "switch", "aria-checked": value, disabled }}
+      state={{ role: "switch", "aria-checked": value, disabled, legible: true }}
     />
   );
 }
 
-function Slide({ on }: { on: boolean }): ReactNode {
+function Slide({ on, disabled }: { on: boolean; disabled?: boolean }): ReactNode {
   const colors = useColors();
   const knob = 22 * useSize().scale;
   return (
@@ -34,6 +34,7 @@ function Slide({ on }: { on: boolean }): ReactNode {
       style={{
         width: knob * 2 + 6,
         padding: 2,
+        opacity: disabled ? 0.35 : 1,
         alignItems: on ? "flex-end" : "flex-start",
         borderWidth: 1.5,
         borderRadius: RADIUS,
@@ -56,8 +57,8 @@ function Slide({ on }: { on: boolean }): ReactNode {
   );
 }
 
-/** The box of a checklist's row. The row itself says whether it is checked. */
-export function CheckMark({ checked }: { checked: boolean }): ReactNode {
+/** A row's box, round where only one can be chosen. The row itself says whether it is checked. */
+export function CheckMark({ checked, round }: { checked: boolean; round?: boolean }): ReactNode {
   const colors = useColors();
   const side = 24 * useSize().scale;
   return (
@@ -68,7 +69,7 @@ export function CheckMark({ checked }: { checked: boolean }): ReactNode {
         alignItems: "center",
         justifyContent: "center",
         borderWidth: 1.5,
-        borderRadius: RADIUS,
+        borderRadius: round ? side : RADIUS,
         borderColor: checked ? colors.ink : colors.edge,
         backgroundColor: checked ? colors.ink : undefined,
       }}

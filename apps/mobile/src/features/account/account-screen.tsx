@@ -2,6 +2,7 @@ import Mail from "lucide-react-native/icons/mail";
 import StoreIcon from "lucide-react-native/icons/store";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactNode } from "react";
+import { LockToggle } from "@/features/lock/lock-toggle";
 import { SignOutButton } from "@/features/sign-in/sign-out-button";
 import { describeStore } from "@/features/stores/describe-store";
 import { useProfile, useStore } from "@/features/stores/use-store";
@@ -44,6 +45,7 @@ export function AccountScreen(): ReactNode {
               value={prefs.emailSheet}
               onChange={(emailSheet) => save.run({ emailSheet })}
             />
+            <LockToggle />
           </Section>
           <Links title="Help" links={ACCOUNT_LINKS.help} />
           <SignOutButton />

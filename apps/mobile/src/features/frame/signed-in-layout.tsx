@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { LockGate } from "@/features/lock/lock-gate";
 import { StoreGate } from "@/features/stores/store-gate";
 import { CachedQueries } from "@/platform/query-cache";
 import { USER_CACHE } from "@/platform/session";
@@ -11,14 +12,16 @@ export function SignedInLayout(): ReactNode {
   const isLaptop = useIsLaptop();
   return (
     <CachedQueries name={USER_CACHE}>
-      <StoreGate>
-        <View style={{ flex: 1, flexDirection: "row" }}>
-          {isLaptop && <Sidebar />}
-          <View style={{ flex: 1 }}>
-            <PlainStack />
+      <LockGate>
+        <StoreGate>
+          <View style={{ flex: 1, flexDirection: "row" }}>
+            {isLaptop && <Sidebar />}
+            <View style={{ flex: 1 }}>
+              <PlainStack />
+            </View>
           </View>
-        </View>
-      </StoreGate>
+        </StoreGate>
+      </LockGate>
     </CachedQueries>
   );
 }

@@ -43,7 +43,6 @@ function TabBar({ current }: { current: string | undefined }): ReactNode {
             role="tab"
             aria-label={label}
             aria-selected={selected}
-            filled
             onPress={() => router.navigate(href)}
             style={{
               flex: 1,

@@ -29,7 +29,7 @@ export function CodeBoxes({ value, onChange }: CodeBoxesProps): ReactNode {
                 justifyContent: "center",
                 borderWidth: isNext ? 2 : 1,
                 borderRadius: RADIUS,
-                borderColor: isNext ? colors.accent : colors.edge,
+                borderColor: isNext ? colors.ink : colors.edge,
               }}
             >
               <Text variant="quantity" maxFontSizeMultiplier={1.3}>

@@ -1,8 +1,10 @@
 import { RESEND_AFTER_SECONDS } from "@daybake/core/sign-in";
+import { unlocked } from "@/features/lock/lock";
 import { api, json } from "@/platform/api";
-import { secret } from "@/platform/secure-storage";
+import { readSensor } from "@/platform/biometrics";
 import { endSession, session, startSession } from "@/platform/session";
 import { createSignal } from "@/platform/signal";
+import { knownOnDevice, rememberOnDevice } from "./known-users";
 
 export interface CodeRequest {
   email: string;
@@ -12,10 +14,6 @@ export interface CodeRequest {
 /** Held here and not in the address, which ends up in a browser's history. */
 export const codeRequest = createSignal<CodeRequest | null>(null);
 
-// They outlive a sign-out. Secure storage takes only small values, so the oldest give way.
-const deviceProofs = secret<{ email: string; proof: string }[]>("device-proofs");
-const PROOFS_KEPT = 5;
-
 export async function requestCode(email: string): Promise<void> {
   const earlier = codeRequest.get();
   if (earlier?.email === email && Date.now() < earlier.resendAt) return;
@@ -24,14 +22,15 @@ export async function requestCode(email: string): Promise<void> {
 }
 
 export async function verifyCode(email: string, code: string): Promise<void> {
-  const proofs = (await deviceProofs.read()) ?? [];
-  const known = proofs.find((each) => each.email === email);
+  const known = await knownOnDevice(email);
   const { token, deviceProof } = await json(
-    api.auth.verify.$post({ json: { email, code, deviceProof: known?.proof } }),
+    api.auth.verify.$post({ json: { email, code, deviceProof: known?.deviceProof } }),
   );
-  const others = proofs.filter((each) => each !== known);
-  await deviceProofs.write([{ email, proof: deviceProof }, ...others].slice(0, PROOFS_KEPT));
-  await startSession({ token, email });
+  await rememberOnDevice(email, { deviceProof });
+  // One sign-in by email does not turn the lock off, unless the phone can no longer unlock it.
+  const lock = known?.lock && (await readSensor()) === "ready";
+  unlocked.set(true);
+  await startSession({ token, email, lock });
   codeRequest.set(null);
 }
 
