@@ -65,3 +65,9 @@ beforeEach(async () => {
   };
   await AsyncStorage.clear();
 });
+
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

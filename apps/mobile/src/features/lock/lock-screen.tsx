@@ -32,7 +32,7 @@ export function LockScreen(): ReactNode {
         <Notice kind="warn" message="Not unlocked. Try again, or sign in with a code by email." />
       )}
       <Column gap="sm">
-        <Button label="Unlock" icon={FingerprintPattern} onPress={unlock} />
+        <Button label="Unlock" icon={FingerprintPattern} onPress={() => void unlock()} />
         <Button label="Use email code" variant="secondary" onPress={signOut} />
       </Column>
     </CoverPage>

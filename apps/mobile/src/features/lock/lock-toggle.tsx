@@ -46,7 +46,7 @@ export function LockToggle(): ReactNode {
       detail={sensor && EXPLANATIONS[sensor]}
       value={isOn}
       disabled={!isOn && sensor !== "ready"}
-      onChange={change}
+      onChange={(lock) => void change(lock)}
     />
   );
 }

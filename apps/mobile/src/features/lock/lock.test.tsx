@@ -82,7 +82,7 @@ test("it prompts only in front, one prompt at a time, and again only when asked"
 
   await moveApp("active");
   await moveApp("inactive");
-  void press("Unlock");
+  await press("Unlock");
   await pass(0);
   expect(phone.prompts).toHaveLength(1);
 
@@ -90,7 +90,7 @@ test("it prompts only in front, one prompt at a time, and again only when asked"
   await moveApp("active");
   expect(phone.prompts).toHaveLength(1);
 
-  void press("Unlock");
+  await press("Unlock");
   await pass(0);
   await answerPrompt({ success: true });
   expect(await screen.findByText(PROFILE.name)).toBeOnTheScreen();
@@ -114,7 +114,7 @@ test("turning it on takes one success, and lasts through a sign-in by email", as
   await openApp("/account");
   await screen.findByText(/after 5 minutes away/);
   for (const success of [false, true]) {
-    void fireEvent.press(toggle());
+    await fireEvent.press(toggle());
     await pass(0);
     await answerPrompt({ success });
     expect(session.get().lock === true).toBe(success);
