@@ -28,7 +28,7 @@ export function ProgressRing({ done, total }: Progress): ReactNode {
     >
       <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: "-90deg" }] }]}>
         <Svg width={SIDE} height={SIDE}>
-          <Circle {...circle} stroke={colors.kraft} />
+          <Circle {...circle} stroke={colors.rule} />
           {done > 0 && (
             <Circle
               {...circle}

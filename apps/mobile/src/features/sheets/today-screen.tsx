@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import CalendarRange from "lucide-react-native/icons/calendar-range";
+import Sunrise from "lucide-react-native/icons/sunrise";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import DoorClosed from "lucide-react-native/icons/door-closed";
 import Hourglass from "lucide-react-native/icons/hourglass";
@@ -68,7 +68,7 @@ export function TodayScreen(): ReactNode {
         <>
           <IconButton
             label="The days ahead"
-            icon={CalendarRange}
+            icon={Sunrise}
             onPress={() => router.push("/sheets")}
           />
           {ready && (
@@ -124,7 +124,7 @@ function Elsewhere(): ReactNode {
   const severalStores = useProfile().stores.length > 1;
   return (
     <Section title="More">
-      <Row icon={CalendarRange} title="Tomorrow and the week ahead" href="/sheets" />
+      <Row icon={Sunrise} title="Tomorrow and the week ahead" href="/sheets" />
       {severalStores && <Row icon={StoreIcon} title="All stores" href="/all-stores" />}
     </Section>
   );

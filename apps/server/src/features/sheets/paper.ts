@@ -64,7 +64,7 @@ export function paperOf(storeName: string, sheet: Printable): Paper {
 
 // Mail programs drop style sheets, so all that matters on a screen is inline.
 const MONO = "font-family:ui-monospace,Menlo,Consolas,monospace";
-const CELL = "padding:4px 0;border-bottom:1px dashed #b9b0a1";
+const CELL = "padding:2px 0;border-bottom:1px dashed #b9b0a1";
 const SMALL = "font-size:13px;color:#5f574d";
 
 function sectionTable({ name, lines }: Paper["sections"][number]): Html {
