@@ -1,4 +1,8 @@
+import Camera from "lucide-react-native/icons/camera";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Tablet from "lucide-react-native/icons/tablet";
+import UserX from "lucide-react-native/icons/user-x";
+import Users from "lucide-react-native/icons/users";
 import type { RowProps } from "@/ui/row";
 
 export interface AccountLink extends Pick<RowProps, "title" | "detail" | "icon" | "href" | "tone"> {
@@ -11,7 +15,7 @@ export const ACCOUNT_LINKS: Record<"baking" | "store" | "help", AccountLink[]> =
   // The menu, sales, orders and planning.
   baking: [],
   // Hours, events, staff, tablets and photos.
-  store: [{ title: "Kitchen tablets", icon: Tablet, href: "/tablets" }],
+  store: [{ title: "Staff", icon: Users, href: "/staff" }, { title: "Photos", icon: Camera, href: "/photos" }, { title: "Kitchen tablets", icon: Tablet, href: "/tablets" }],
   // Support and deleting the account.
-  help: [],
+  help: [{ title: "Contact support", icon: LifeBuoy, href: "/support" }, { title: "Delete account", icon: UserX, href: "/delete-account", tone: "accent" }],
 };

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/features/frame/not-found-screen";
+export { CalendarScreen as default } from "@/features/calendar/calendar-screen";

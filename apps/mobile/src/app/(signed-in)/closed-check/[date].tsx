@@ -1,0 +1,1 @@
+export { ClosedCheckScreen as default } from "@/features/calendar/closed-check-screen";

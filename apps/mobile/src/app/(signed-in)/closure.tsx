@@ -1,0 +1,1 @@
+export { ClosureForm as default } from "@/features/calendar/closure-form";

@@ -1,0 +1,1 @@
+export { HintForm as default } from "@/features/calendar/hint-form";

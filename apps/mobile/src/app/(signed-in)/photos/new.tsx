@@ -1,0 +1,1 @@
+export { PhotoForm as default } from "@/features/photos/photo-form";

@@ -1,0 +1,36 @@
+import { closureSchema, plannableDays } from "@daybake/core/calendar";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useStore } from "@/features/stores/use-store";
+import { ChoiceField, DateField, TextField, TimeField } from "@/ui/form/fields";
+import { FormScreen } from "@/ui/form/form";
+import { useForm } from "@/ui/form/use-form";
+import { Split } from "@/ui/layout";
+import { useAddClosure } from "./calendar";
+import { useDayParam } from "./use-day-param";
+
+const KINDS = [
+  { value: "full", label: "Closed all day" },
+  { value: "partial", label: "Partly open" },
+];
+
+export function ClosureForm(): ReactNode {
+  const { today } = useStore();
+  const { from, to } = plannableDays(today);
+  const form = useForm(closureSchema(today), { date: useDayParam(), lastDate: null, kind: "full", opensAt: null, closesAt: null, reason: "" });
+  const kind = useWatch({ control: form.control, name: "kind" });
+  return (
+    <FormScreen title="Mark closed / partial" back="/calendar" form={form} onSubmit={useAddClosure().submit}>
+      <DateField form={form} name="date" label="Date" min={from} max={to} />
+      <DateField form={form} name="lastDate" label="Last day" hint="Only for several days in a row." min={from} max={to} clearable />
+      <ChoiceField form={form} name="kind" label="Kind" options={KINDS} />
+      {kind === "partial" && (
+        <Split always>
+          <TimeField form={form} name="opensAt" label="Opening time" />
+          <TimeField form={form} name="closesAt" label="Closing time" />
+        </Split>
+      )}
+      <TextField form={form} name="reason" label="Reason" hint="Optional." />
+    </FormScreen>
+  );
+}

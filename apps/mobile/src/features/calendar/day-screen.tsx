@@ -1,0 +1,76 @@
+import { kitchenNoteSchema } from "@daybake/core/kitchen-events";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { useStore } from "@/features/stores/use-store";
+import { IconButton } from "@/ui/button";
+import { TextField } from "@/ui/form/fields";
+import { Form } from "@/ui/form/form";
+import { useDiscardGuard } from "@/ui/form/use-discard-guard";
+import { useForm } from "@/ui/form/use-form";
+import { formatDay, formatMoney } from "@/ui/format";
+import { QueryView } from "@/ui/query-view";
+import { Row } from "@/ui/row";
+import { Screen } from "@/ui/screen";
+import { Section } from "@/ui/section";
+import { type DayDetail, useAddNote, useClosedChecks, useDay, useRemove } from "./calendar";
+import { DayActions } from "./day-actions";
+import { describeHours, type Happening, happeningsOn, MARKERS } from "./markers";
+import { useDayParam } from "./use-day-param";
+
+export function DayScreen(): ReactNode {
+  const date = useDayParam();
+  const query = useDay(date);
+  const { today } = useStore();
+  const wasAsked = useClosedChecks().data?.days.some((day) => day.date === date);
+  return (
+    <Screen title={formatDay(date, "long")} back="/calendar" query={query}>
+      <QueryView query={query}>
+        {(day) => (
+          <>
+            <Section title="The day" aside={describeHours(day)}>
+              {happeningsOn(day).map((happening, index) => <HappeningRow key={index} {...happening} />)}
+              {wasAsked && <Row title="Were you closed?" href={`/closed-check/${date}`} />}
+              <Record {...day} />
+            </Section>
+            {date >= today && <DayActions date={date} />}
+            <Section title="A year earlier" aside={formatDay(day.yearEarlier.date, "full")}>
+              <Record {...day.yearEarlier} />
+            </Section>
+            {day.sameHoliday && (
+              <Section title="This holiday last year" aside={formatDay(day.sameHoliday.date, "full")}>
+                <Record {...day.sameHoliday} />
+              </Section>
+            )}
+            <NoteForm date={date} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function HappeningRow({ marker, title, detail, entry }: Happening): ReactNode {
+  const removal = useRemove(entry?.list ?? "hints");
+  const remove = entry && <IconButton label={`Remove ${title}`} icon={Trash} busy={removal.busy} onPress={() => removal.run(entry.id)} />;
+  return <Row icon={MARKERS[marker]} title={title} detail={detail} action={remove} />;
+}
+
+function Record({ salesTotal, notes }: Pick<DayDetail, "salesTotal" | "notes">): ReactNode {
+  return (
+    <>
+      <Row title="Sales" value={formatMoney(salesTotal, useStore().currency)} />
+      {notes.map(({ id, text, author }) => <Row key={id} title={text} detail={author} />)}
+    </>
+  );
+}
+
+function NoteForm({ date }: { date: string }): ReactNode {
+  const form = useForm(kitchenNoteSchema, { text: "" });
+  const add = useAddNote(date);
+  useDiscardGuard(form.formState.isDirty);
+  return (
+    <Form form={form} submitLabel="Add note" onSubmit={(note) => add.submit(note).then(() => form.reset())}>
+      <TextField form={form} name="text" label="Note for the team" multiline />
+    </Form>
+  );
+}

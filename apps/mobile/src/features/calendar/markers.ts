@@ -1,0 +1,46 @@
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import Ban from "lucide-react-native/icons/ban";
+import Clock from "lucide-react-native/icons/clock";
+import Flag from "lucide-react-native/icons/flag";
+import Star from "lucide-react-native/icons/star";
+import { formatHours } from "@/ui/format";
+import type { Glyph } from "@/ui/icon";
+import type { CalendarDay } from "./calendar";
+
+export const MARKERS = { Event: Flag, Holiday: Star, Closed: Ban, Partial: Clock, Hint: ArrowUpDown } satisfies Record<string, Glyph>;
+
+export interface Happening {
+  marker: keyof typeof MARKERS;
+  title: string;
+  detail: string;
+  /** Set for what a user can take back. */
+  entry?: { list: "closures" | "hints"; id: string };
+}
+
+const HINT_SIZES = { small: "A little", medium: "Noticeably", large: "Much" };
+
+export function happeningsOn({ holiday, events, closure, hints, hours }: CalendarDay): Happening[] {
+  const all: Happening[] = [];
+  if (closure) {
+    const partly = closure.kind === "partial" && hours;
+    all.push({
+      marker: partly ? "Partial" : "Closed",
+      title: partly ? `Open only ${formatHours(hours)}` : "Closed all day",
+      detail: closure.reason,
+      entry: { list: "closures", id: closure.id },
+    });
+  }
+  if (holiday) all.push({ marker: "Holiday", title: holiday, detail: "Already in the sheet" });
+  for (const { title, kind, effect } of events) {
+    all.push({ marker: kind === "event" ? "Event" : "Holiday", title, detail: `Already in the sheet as ${effect}` });
+  }
+  for (const { id, size, direction, note } of hints) {
+    all.push({ marker: "Hint", title: `${HINT_SIZES[size]} ${direction}`, detail: note, entry: { list: "hints", id } });
+  }
+  return all;
+}
+
+export function describeHours({ open, hours }: CalendarDay): string {
+  if (!open) return "Closed";
+  return hours ? `Open ${formatHours(hours)}` : "Open";
+}

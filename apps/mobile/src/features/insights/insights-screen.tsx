@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { ClosedCheckBanner } from "@/features/calendar/closed-check-banner";
+import { UpgradeNote, useHasPlus } from "@/features/stores/plus-gate";
+import { useStore } from "@/features/stores/use-store";
+import { Button } from "@/ui/button";
+import { formatDay, formatDayRange, formatPercent } from "@/ui/format";
+import { Column, Split } from "@/ui/layout";
+import { QueryView } from "@/ui/query-view";
+import { Row } from "@/ui/row";
+import { Screen } from "@/ui/screen";
+import { Section } from "@/ui/section";
+import { type Insights, useInsights } from "./insights";
+import { PeriodFigures, PeriodTable, useWholeMoney } from "./period-figures";
+import { TrendGraph } from "./trend-graph";
+
+const SELL_OUTS_AT_FIRST = 5;
+
+export function InsightsScreen(): ReactNode {
+  if (useHasPlus()) return <PlusInsights />;
+  return (
+    <Screen title="Insights">
+      <ClosedCheckBanner />
+      <UpgradeNote feature="Insights" />
+    </Screen>
+  );
+}
+
+function PlusInsights(): ReactNode {
+  const query = useInsights();
+  return (
+    <Screen title="Insights" subtitle={useStore().name} query={query} width="wide">
+      <ClosedCheckBanner />
+      <QueryView query={query}>
+        {({ sevenDays, weeks }) => (
+          <Split>
+            <Column gap="xl">
+              <Section title="7 days" aside={formatDayRange(sevenDays)} spaced>
+                <PeriodFigures period={sevenDays} />
+              </Section>
+              <SoldOutEarly sellOuts={sevenDays.soldOut} />
+            </Column>
+            <TwelveWeeks weeks={weeks} />
+          </Split>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function SoldOutEarly({ sellOuts }: { sellOuts: Insights["sevenDays"]["soldOut"] }): ReactNode {
+  const [shown, setShown] = useState(SELL_OUTS_AT_FIRST);
+  return (
+    <Section title="Sold out early" note={sellOuts.length > 0 ? undefined : "Nothing sold out an hour or more before closing."}>
+      {sellOuts.slice(0, shown).map(({ date, item, at }) => <Row key={date + item} title={item} detail={formatDay(date)} value={at} />)}
+      {sellOuts.length > shown && <Button label={`Show all ${sellOuts.length}`} variant="quiet" onPress={() => setShown(Infinity)} />}
+    </Section>
+  );
+}
+
+function TwelveWeeks({ weeks }: Pick<Insights, "weeks">): ReactNode {
+  return (
+    <Section title="12 weeks" spaced note="~ marks an estimate: there was no closing count, or a cost was assumed.">
+      <TrendGraph title="Waste" weeks={weeks} figure="wastePercent" format={formatPercent} />
+      <TrendGraph title="Money lost" weeks={weeks} figure="moneyLost" format={useWholeMoney()} />
+      <PeriodTable title="Week" periods={[...weeks].reverse()} nameOf={({ from }) => formatDay(from, "short")} onPress={({ from }) => router.push(`/weeks/${from}`)} />
+    </Section>
+  );
+}

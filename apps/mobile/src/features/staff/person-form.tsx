@@ -1,0 +1,42 @@
+import { grantableRoles, staffSchema } from "@daybake/core/staff";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { NotFoundScreen } from "@/features/frame/not-found-screen";
+import { useStore } from "@/features/stores/use-store";
+import { ChoiceField, TextField } from "@/ui/form/fields";
+import { FormScreen } from "@/ui/form/form";
+import { useForm } from "@/ui/form/use-form";
+import { QueryView } from "@/ui/query-view";
+import { Screen } from "@/ui/screen";
+import { type Person, ROLE_NAMES, useSavePerson, useStaff } from "./staff";
+
+const ROLE_DETAILS = {
+  owner: "Does everything, and can make other owners.",
+  manager: "Does everything except change an owner.",
+  crew: "Works from the kitchen tablet and does not sign in.",
+};
+
+export function PersonForm({ person }: { person?: Person }): ReactNode {
+  const { memberId, role } = useStore();
+  const form = useForm(staffSchema, { name: person?.name ?? "", email: person?.email ?? "", role: person?.role ?? "crew" });
+  const roles = grantableRoles({ id: memberId, role }).map((value) => ({ value, label: ROLE_NAMES[value], detail: ROLE_DETAILS[value] }));
+  return (
+    <FormScreen title={person ? "Edit person" : "Add a person"} back="/staff" form={form} onSubmit={useSavePerson(person?.id).submit}>
+      <TextField form={form} name="name" label="Name" />
+      <TextField form={form} name="email" label="Email" email hint="Crew can do without one." />
+      <ChoiceField form={form} name="role" label="Role" options={roles} />
+    </FormScreen>
+  );
+}
+
+export function EditPerson(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useStaff();
+  const person = query.data?.find((each) => each.id === id);
+  if (query.data) return person ? <PersonForm person={person} /> : <NotFoundScreen />;
+  return (
+    <Screen title="Edit person" back="/staff">
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
