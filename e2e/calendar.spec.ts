@@ -3,7 +3,11 @@ import { expect, screenshots, test } from "./harness/index.ts";
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 
-test("acceptance 8: a partial closure that closes before it opens is not saved", async ({ page, daybake, signIn }) => {
+test("acceptance 8: a partial closure that closes before it opens is not saved", async ({
+  page,
+  daybake,
+  signIn,
+}) => {
   await signIn((await daybake.make.store()).owner, { path: "/calendar" });
   await button(page, "Mark closed / partial").click();
   await page.getByRole("radio", { name: "Partly open" }).click();
@@ -20,9 +24,16 @@ test("acceptance 8: a partial closure that closes before it opens is not saved",
   await screenshots(page, "calendar");
 });
 
-test("acceptance 10: offline, Today shows the cached sheet and a closure cannot be saved", async ({ page, context, daybake, signIn }) => {
+test("acceptance 10: offline, Today shows the cached sheet and a closure cannot be saved", async ({
+  page,
+  context,
+  daybake,
+  signIn,
+}) => {
   const store = await daybake.make.store();
-  await putSheet(daybake, { storeId: store.id, date: "2027-03-10" }, [await daybake.make.product(store)]);
+  await putSheet(daybake, { storeId: store.id, date: "2027-03-10" }, [
+    await daybake.make.product(store),
+  ]);
   await signIn(store.owner);
   await expect(page.getByText("Croissant")).toBeVisible();
 
@@ -34,7 +45,11 @@ test("acceptance 10: offline, Today shows the cached sheet and a closure cannot 
   await expect(button(page, "Save")).toBeDisabled();
 });
 
-test("a day takes a note as text, and a hint on a holiday says that it is counted", async ({ page, daybake, signIn }) => {
+test("a day takes a note as text, and a hint on a holiday says that it is counted", async ({
+  page,
+  daybake,
+  signIn,
+}) => {
   const note = `<b>"Queue"</b> 🥐 مرحبا`;
   await signIn((await daybake.make.store()).owner, { path: "/days/2027-03-29" });
   await page.getByRole("textbox", { name: "Note for the team" }).fill(note);

@@ -1,12 +1,18 @@
 import { daysOf, storeThatSold } from "../apps/server/src/testing/trade.ts";
 import { expect, screenshots, test } from "./harness/index.ts";
 
-test("acceptance 6: seven days of 1,000 in sales and 70 in waste show 7.0%", async ({ page, daybake, signIn }) => {
+test("acceptance 6: seven days of 1,000 in sales and 70 in waste show 7.0%", async ({
+  page,
+  daybake,
+  signIn,
+}) => {
   const earlier = Array.from({ length: 80 }, (_, day) => 800 + 5 * day);
   const store = await storeThatSold(daybake, [...earlier, ...daysOf(7, 1000)], 70);
   await signIn(store.owner, { path: "/insights" });
   await expect(page.getByRole("group", { name: "Waste", exact: true })).toContainText("7.0%");
-  await expect(page.getByRole("img", { name: "Money lost by week" }).locator("path").first()).toHaveAttribute("d", /^M/);
+  await expect(
+    page.getByRole("img", { name: "Money lost by week" }).locator("path").first(),
+  ).toHaveAttribute("d", /^M/);
   await screenshots(page, "insights");
 
   await page.getByRole("group", { name: "Figures by week" }).getByRole("button").first().click();
@@ -14,7 +20,11 @@ test("acceptance 6: seven days of 1,000 in sales and 70 in waste show 7.0%", asy
   await screenshots(page, "week");
 });
 
-test("acceptance 7: answering the closed check closes the day and clears the banner", async ({ page, daybake, signIn }) => {
+test("acceptance 7: answering the closed check closes the day and clears the banner", async ({
+  page,
+  daybake,
+  signIn,
+}) => {
   const store = await storeThatSold(daybake, [...daysOf(28, 1000), 200]);
   await signIn(store.owner, { path: "/insights" });
   await page.getByRole("button", { name: "Answer" }).click();

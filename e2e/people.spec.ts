@@ -11,11 +11,19 @@ test("acceptance 9: a manager cannot remove the owner", async ({ page, daybake, 
   await button(page, `Remove ${store.owner.name}`).click();
   await expect(page.getByText("Only an owner can edit or remove an owner.")).toBeVisible();
   await expect(page.getByText(store.owner.email)).toBeVisible();
-  const direct = await daybake.request("DELETE", `/stores/${store.id}/staff/${store.owner.id}`, manager.token);
+  const direct = await daybake.request(
+    "DELETE",
+    `/stores/${store.id}/staff/${store.owner.id}`,
+    manager.token,
+  );
   expect(direct.status).toBe(403);
 });
 
-test("a person is added and removed, and their name stays text", async ({ page, daybake, signIn }) => {
+test("a person is added and removed, and their name stays text", async ({
+  page,
+  daybake,
+  signIn,
+}) => {
   await signIn((await daybake.make.store()).owner, { path: "/staff" });
   await button(page, "Add a person").click();
   await page.getByRole("textbox", { name: "Name" }).fill(AWKWARD);
@@ -29,12 +37,20 @@ test("a person is added and removed, and their name stays text", async ({ page, 
   await expect(page.getByText("Removed").first()).toBeVisible();
 });
 
-test("acceptance 11: a display photo appears in the grid under Display", async ({ page, daybake, signIn }) => {
+test("acceptance 11: a display photo appears in the grid under Display", async ({
+  page,
+  daybake,
+  signIn,
+}) => {
   await signIn((await daybake.make.store()).owner, { path: "/photos" });
   await button(page, "Add a photo").click();
   const chooser = page.waitForEvent("filechooser");
   await button(page, "Take a photo").click();
-  const buffer = await sharp({ create: { width: 2400, height: 1600, channels: 3, background: "peru" } }).png().toBuffer();
+  const buffer = await sharp({
+    create: { width: 2400, height: 1600, channels: 3, background: "peru" },
+  })
+    .png()
+    .toBuffer();
   await (await chooser).setFiles({ name: "display.png", mimeType: "image/png", buffer });
   await expect(page.getByAltText("The new photo")).toBeVisible();
   await page.getByRole("textbox", { name: "Caption" }).fill(AWKWARD);
@@ -51,7 +67,11 @@ test("acceptance 11: a display photo appears in the grid under Display", async (
   await expect(page.getByText("No uniform photos yet.")).toBeVisible();
 });
 
-test("acceptance 12: one of two owners deletes their account and cannot sign in again", async ({ page, daybake, signIn }) => {
+test("acceptance 12: one of two owners deletes their account and cannot sign in again", async ({
+  page,
+  daybake,
+  signIn,
+}) => {
   const leaver = await daybake.make.member(await daybake.make.store(), "owner");
   await signIn(leaver, { path: "/account" });
   await button(page, "Delete account").click();
@@ -68,7 +88,11 @@ test("acceptance 12: one of two owners deletes their account and cannot sign in 
   await expect(page.getByText("That code is wrong or has expired.")).toBeVisible();
 });
 
-test("a support message gets its receipt, and then its reply", async ({ page, daybake, signIn }) => {
+test("a support message gets its receipt, and then its reply", async ({
+  page,
+  daybake,
+  signIn,
+}) => {
   await signIn((await daybake.make.store()).owner, { path: "/support" });
   await page.getByRole("textbox", { name: "Message" }).fill(AWKWARD);
   await button(page, "Send").click();

@@ -6,12 +6,14 @@ import { importUpload, sweepUploads } from "./features/sales/upload-jobs.ts";
 import { findDueSheets, sheetJob } from "./features/sheets/sheet-job.ts";
 import { mailCode } from "./features/sign-in/request-code.ts";
 import { warnOfSupportDeadlines } from "./features/support/operator.ts";
+import { prune } from "./features/upkeep/prune.ts";
 import type { Job } from "./platform/jobs.ts";
 import { deliverMail } from "./platform/mail/outbox.ts";
 
 export const JOBS: Job[] = [
   deliverMail,
   mailCode,
+  prune,
   warnOfSupportDeadlines,
   refreshJob,
   refreshLeftBehind,

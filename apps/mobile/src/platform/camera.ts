@@ -8,7 +8,9 @@ async function asJpeg(result: picker.ImagePickerResult): Promise<string | null> 
   if (!asset) return null;
   const image = ImageManipulator.manipulate(asset.uri);
   if (Math.max(asset.width, asset.height) > PHOTO_LONG_EDGE) {
-    image.resize(asset.width > asset.height ? { width: PHOTO_LONG_EDGE } : { height: PHOTO_LONG_EDGE });
+    image.resize(
+      asset.width > asset.height ? { width: PHOTO_LONG_EDGE } : { height: PHOTO_LONG_EDGE },
+    );
   }
   const rendered = await image.renderAsync();
   return (await rendered.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;

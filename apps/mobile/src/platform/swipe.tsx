@@ -23,8 +23,14 @@ export function Swipe({ label, onSwipe, children }: SwipeProps): ReactNode {
         onSwipe();
       }}
       renderRightActions={() => (
-        <Column aria-hidden justify="center" style={{ padding: space.lg, backgroundColor: colors.accent }}>
-          <Text variant="strong" tone="paper">{label}</Text>
+        <Column
+          aria-hidden
+          justify="center"
+          style={{ padding: space.lg, backgroundColor: colors.accent }}
+        >
+          <Text variant="strong" tone="paper">
+            {label}
+          </Text>
         </Column>
       )}
     >

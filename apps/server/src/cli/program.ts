@@ -11,6 +11,7 @@ const COMMANDS = new Map<string, () => Promise<CommandFile>>([
   ["demo", () => import("./demo.ts")],
   ["store", () => import("./store.ts")],
   ["sheet", () => import("./sheet.ts")],
+  ["menu", () => import("./menu.ts")],
   ["support", () => import("./support.ts")],
   ["backtest", () => import("./backtest.ts")],
   ["backup", () => import("./backup.ts")],

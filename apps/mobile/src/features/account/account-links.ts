@@ -15,7 +15,14 @@ export const ACCOUNT_LINKS: Record<"baking" | "store" | "help", AccountLink[]> =
   // The menu, sales, orders and planning.
   baking: [],
   // Hours, events, staff, tablets and photos.
-  store: [{ title: "Staff", icon: Users, href: "/staff" }, { title: "Photos", icon: Camera, href: "/photos" }, { title: "Kitchen tablets", icon: Tablet, href: "/tablets" }],
+  store: [
+    { title: "Staff", icon: Users, href: "/staff" },
+    { title: "Photos", icon: Camera, href: "/photos" },
+    { title: "Kitchen tablets", icon: Tablet, href: "/tablets" },
+  ],
   // Support and deleting the account.
-  help: [{ title: "Contact support", icon: LifeBuoy, href: "/support" }, { title: "Delete account", icon: UserX, href: "/delete-account", tone: "accent" }],
+  help: [
+    { title: "Contact support", icon: LifeBuoy, href: "/support" },
+    { title: "Delete account", icon: UserX, href: "/delete-account", tone: "accent" },
+  ],
 };

@@ -15,20 +15,30 @@ import { Screen } from "@/ui/screen";
 import { Text } from "@/ui/text";
 
 const confirmation = yup.object({
-  word: yup.string().trim().matches(/^DELETE$/, "Type DELETE in capitals."),
+  word: yup
+    .string()
+    .trim()
+    .matches(/^DELETE$/, "Type DELETE in capitals."),
 });
 
 export function DeleteAccountScreen(): ReactNode {
-  const query = useQuery({ queryKey: ["sole-owner"], queryFn: () => json(api.account.delete.$get()) });
+  const query = useQuery({
+    queryKey: ["sole-owner"],
+    queryFn: () => json(api.account.delete.$get()),
+  });
   const form = useForm(confirmation, { word: "" });
-  const deletion = useWrite(async () => {
-    await api.account.delete.$post();
-    await endSession();
-  }, { done: "Your account is deleted" });
+  const deletion = useWrite(
+    async () => {
+      await api.account.delete.$post();
+      await endSession();
+    },
+    { done: "Your account is deleted" },
+  );
   return (
     <Screen title="Delete account" back="/account">
       <Text>
-        This erases your name, email, preferences and support messages for good, and takes you off every staff list. Your stores keep their records, without your name.
+        This erases your name, email, preferences and support messages for good, and takes you off
+        every staff list. Your stores keep their records, without your name.
       </Text>
       <QueryView query={query}>
         {({ soleOwnerOf }) =>
@@ -38,11 +48,24 @@ export function DeleteAccountScreen(): ReactNode {
               title={`You are the only owner of ${soleOwnerOf.map(({ name }) => name).join(", ")}.`}
               message="Make someone else an owner first, or ask support to close the store."
             >
-              <Button label="Open Staff" variant="secondary" onPress={() => router.push("/staff")} />
-              <Button label="Contact support" variant="secondary" onPress={() => router.push("/support")} />
+              <Button
+                label="Open Staff"
+                variant="secondary"
+                onPress={() => router.push("/staff")}
+              />
+              <Button
+                label="Contact support"
+                variant="secondary"
+                onPress={() => router.push("/support")}
+              />
             </Notice>
           ) : (
-            <Form form={form} onSubmit={() => deletion.submit()} submitLabel="Delete my account" destructive>
+            <Form
+              form={form}
+              onSubmit={() => deletion.submit()}
+              submitLabel="Delete my account"
+              destructive
+            >
               <TextField form={form} name="word" label="Type DELETE to confirm" />
             </Form>
           )

@@ -30,10 +30,14 @@ export function CalendarScreen(): ReactNode {
         <Column>
           <Inline justify="space-between">
             <IconButton label="Previous month" icon={ChevronLeft} onPress={() => move(-1)} />
-            <Text variant="heading" level={2}>{formatDay(first, "month")}</Text>
+            <Text variant="heading" level={2}>
+              {formatDay(first, "month")}
+            </Text>
             <IconButton label="Next month" icon={ChevronRight} onPress={() => move(31)} />
           </Inline>
-          <QueryView query={query}>{({ days }) => <MonthGrid days={days} month={month} />}</QueryView>
+          <QueryView query={query}>
+            {({ days }) => <MonthGrid days={days} month={month} />}
+          </QueryView>
         </Column>
         <Column gap="xl">
           <ComingUp />
@@ -53,7 +57,13 @@ function ComingUp(): ReactNode {
       <Row title="Today" value={describeHours(today)} href={`/days/${today.date}`} />
       {days.flatMap((day) =>
         happeningsOn(day).map(({ marker, title }, index) => (
-          <Row key={`${day.date} ${index}`} icon={MARKERS[marker]} title={title} value={formatDay(day.date)} href={`/days/${day.date}`} />
+          <Row
+            key={`${day.date} ${index}`}
+            icon={MARKERS[marker]}
+            title={title}
+            value={formatDay(day.date)}
+            href={`/days/${day.date}`}
+          />
         )),
       )}
     </Section>

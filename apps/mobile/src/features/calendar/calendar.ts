@@ -8,42 +8,73 @@ import { api, json } from "@/platform/api";
 const store = api.stores[":storeId"];
 const kept = { kept: true };
 
-export type CalendarDay = InferResponseType<(typeof store.calendar)[":date"]["$get"]>["days"][number];
+export type CalendarDay = InferResponseType<
+  (typeof store.calendar)[":date"]["$get"]
+>["days"][number];
 export type DayDetail = InferResponseType<(typeof store.days)[":date"]["$get"]>;
-export type ClosedCheck = InferResponseType<(typeof store)["closed-checks"]["$get"]>["days"][number];
+export type ClosedCheck = InferResponseType<
+  (typeof store)["closed-checks"]["$get"]
+>["days"][number];
 
 /** Six weeks from `date`. */
 export function useWeeks(date: Day) {
-  return useStoreQuery(["calendar", date], (storeId) => json(store.calendar[":date"].$get({ param: { storeId, date } })), kept);
+  return useStoreQuery(
+    ["calendar", date],
+    (storeId) => json(store.calendar[":date"].$get({ param: { storeId, date } })),
+    kept,
+  );
 }
 
 export function useDay(date: Day) {
-  return useStoreQuery(["day", date], (storeId) => json(store.days[":date"].$get({ param: { storeId, date } })), kept);
+  return useStoreQuery(
+    ["day", date],
+    (storeId) => json(store.days[":date"].$get({ param: { storeId, date } })),
+    kept,
+  );
 }
 
 export function useClosedChecks() {
-  return useStoreQuery(["closed-checks"], (storeId) => json(store["closed-checks"].$get({ param: { storeId } })), kept);
+  return useStoreQuery(
+    ["closed-checks"],
+    (storeId) => json(store["closed-checks"].$get({ param: { storeId } })),
+    kept,
+  );
 }
 
 export function useAnswerClosedCheck(date: Day) {
   return useWrite(
-    (answer: ClosedAnswer, storeId) => json(store["closed-checks"][":date"].$put({ param: { storeId, date }, json: answer })),
+    (answer: ClosedAnswer, storeId) =>
+      json(store["closed-checks"][":date"].$put({ param: { storeId, date }, json: answer })),
     { done: "Thanks. Later sheets take it into account." },
   );
 }
 
 export function useAddNote(date: Day) {
-  return useWrite((note: { text: string }, storeId) => json(store.days[":date"].notes.$post({ param: { storeId, date }, json: note })), { done: "Note added" });
+  return useWrite(
+    (note: { text: string }, storeId) =>
+      json(store.days[":date"].notes.$post({ param: { storeId, date }, json: note })),
+    { done: "Note added" },
+  );
 }
 
 export function useAddClosure() {
-  return useWrite((closure: NewClosure, storeId) => json(store.closures.$post({ param: { storeId }, json: closure })), { done: "Closure saved" });
+  return useWrite(
+    (closure: NewClosure, storeId) =>
+      json(store.closures.$post({ param: { storeId }, json: closure })),
+    { done: "Closure saved" },
+  );
 }
 
 export function useAddHint() {
-  return useWrite((hint: NewHint, storeId) => json(store.hints.$post({ param: { storeId }, json: hint })), { done: "Hint saved" });
+  return useWrite(
+    (hint: NewHint, storeId) => json(store.hints.$post({ param: { storeId }, json: hint })),
+    { done: "Hint saved" },
+  );
 }
 
 export function useRemove(entries: "closures" | "hints") {
-  return useWrite((id: string, storeId) => json(store[entries][":id"].$delete({ param: { storeId, id } })), { done: "Removed" });
+  return useWrite(
+    (id: string, storeId) => json(store[entries][":id"].$delete({ param: { storeId, id } })),
+    { done: "Removed" },
+  );
 }

@@ -10,8 +10,16 @@ export function ClosedCheckBanner(): ReactNode {
   const day = useClosedChecks().data?.days.find(({ closedCheck }) => closedCheck === "asked");
   if (!day) return null;
   return (
-    <Notice kind="warn" title="Were you closed?" message={`Sales on ${formatDay(day.date, "long")} were far below normal.`}>
-      <Button label="Answer" variant="secondary" onPress={() => router.push(`/closed-check/${day.date}`)} />
+    <Notice
+      kind="warn"
+      title="Were you closed?"
+      message={`Sales on ${formatDay(day.date, "long")} were far below normal.`}
+    >
+      <Button
+        label="Answer"
+        variant="secondary"
+        onPress={() => router.push(`/closed-check/${day.date}`)}
+      />
     </Notice>
   );
 }

@@ -24,7 +24,11 @@ export function ClosedCheckScreen(): ReactNode {
       <QueryView query={useClosedChecks()}>
         {({ days }) => {
           const day = days.find((each) => each.date === date);
-          return day ? <Question day={day} /> : <Empty icon={CircleCheck} title="Nothing to answer for this day." />;
+          return day ? (
+            <Question day={day} />
+          ) : (
+            <Empty icon={CircleCheck} title="Nothing to answer for this day." />
+          );
         }}
       </QueryView>
     </Screen>
@@ -44,14 +48,30 @@ function Question({ day }: { day: ClosedCheck }): ReactNode {
   return (
     <>
       <Split always>
-        <Stat label="Sales" value={formatMoney(day.salesTotal, currency, { whole: true })} tone="accent" />
+        <Stat
+          label="Sales"
+          value={formatMoney(day.salesTotal, currency, { whole: true })}
+          tone="accent"
+        />
         <Stat label="Usual sales" value={formatMoney(day.usualSales, currency, { whole: true })} />
       </Split>
-      <Text tone="muted">Your answer keeps later sheets accurate. You can change it from the calendar.</Text>
+      <Text tone="muted">
+        Your answer keeps later sheets accurate. You can change it from the calendar.
+      </Text>
       <Column gap="sm">
-        <Button label="Yes, closed all day" variant="secondary" writes onPress={() => send({ answer: "closed" })} />
+        <Button
+          label="Yes, closed all day"
+          variant="secondary"
+          writes
+          onPress={() => send({ answer: "closed" })}
+        />
         <Button label="Partly closed" variant="secondary" writes onPress={() => setPartly(true)} />
-        <Button label="No, we were open" variant="secondary" writes onPress={() => send({ answer: "open" })} />
+        <Button
+          label="No, we were open"
+          variant="secondary"
+          writes
+          onPress={() => send({ answer: "open" })}
+        />
       </Column>
       {partly && (
         <Form form={form} onSubmit={send}>

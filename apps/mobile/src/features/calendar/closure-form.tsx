@@ -17,12 +17,32 @@ const KINDS = [
 export function ClosureForm(): ReactNode {
   const { today } = useStore();
   const { from, to } = plannableDays(today);
-  const form = useForm(closureSchema(today), { date: useDayParam(), lastDate: null, kind: "full", opensAt: null, closesAt: null, reason: "" });
+  const form = useForm(closureSchema(today), {
+    date: useDayParam(),
+    lastDate: null,
+    kind: "full",
+    opensAt: null,
+    closesAt: null,
+    reason: "",
+  });
   const kind = useWatch({ control: form.control, name: "kind" });
   return (
-    <FormScreen title="Mark closed / partial" back="/calendar" form={form} onSubmit={useAddClosure().submit}>
+    <FormScreen
+      title="Mark closed / partial"
+      back="/calendar"
+      form={form}
+      onSubmit={useAddClosure().submit}
+    >
       <DateField form={form} name="date" label="Date" min={from} max={to} />
-      <DateField form={form} name="lastDate" label="Last day" hint="Only for several days in a row." min={from} max={to} clearable />
+      <DateField
+        form={form}
+        name="lastDate"
+        label="Last day"
+        hint="Only for several days in a row."
+        min={from}
+        max={to}
+        clearable
+      />
       <ChoiceField form={form} name="kind" label="Kind" options={KINDS} />
       {kind === "partial" && (
         <Split always>

@@ -7,8 +7,16 @@ import { Column } from "@/ui/layout";
 export function DayActions({ date }: { date: Day }): ReactNode {
   return (
     <Column gap="sm">
-      <Button label="Mark closed / partial" variant="secondary" onPress={() => router.push(`/closure?date=${date}`)} />
-      <Button label="Busier / slower" variant="secondary" onPress={() => router.push(`/hint?date=${date}`)} />
+      <Button
+        label="Mark closed / partial"
+        variant="secondary"
+        onPress={() => router.push(`/closure?date=${date}`)}
+      />
+      <Button
+        label="Busier / slower"
+        variant="secondary"
+        onPress={() => router.push(`/hint?date=${date}`)}
+      />
     </Column>
   );
 }

@@ -28,7 +28,9 @@ export function DayScreen(): ReactNode {
         {(day) => (
           <>
             <Section title="The day" aside={describeHours(day)}>
-              {happeningsOn(day).map((happening, index) => <HappeningRow key={index} {...happening} />)}
+              {happeningsOn(day).map((happening, index) => (
+                <HappeningRow key={index} {...happening} />
+              ))}
               {wasAsked && <Row title="Were you closed?" href={`/closed-check/${date}`} />}
               <Record {...day} />
             </Section>
@@ -37,7 +39,10 @@ export function DayScreen(): ReactNode {
               <Record {...day.yearEarlier} />
             </Section>
             {day.sameHoliday && (
-              <Section title="This holiday last year" aside={formatDay(day.sameHoliday.date, "full")}>
+              <Section
+                title="This holiday last year"
+                aside={formatDay(day.sameHoliday.date, "full")}
+              >
                 <Record {...day.sameHoliday} />
               </Section>
             )}
@@ -51,7 +56,14 @@ export function DayScreen(): ReactNode {
 
 function HappeningRow({ marker, title, detail, entry }: Happening): ReactNode {
   const removal = useRemove(entry?.list ?? "hints");
-  const remove = entry && <IconButton label={`Remove ${title}`} icon={Trash} busy={removal.busy} onPress={() => removal.run(entry.id)} />;
+  const remove = entry && (
+    <IconButton
+      label={`Remove ${title}`}
+      icon={Trash}
+      busy={removal.busy}
+      onPress={() => removal.run(entry.id)}
+    />
+  );
   return <Row icon={MARKERS[marker]} title={title} detail={detail} action={remove} />;
 }
 
@@ -59,7 +71,9 @@ function Record({ salesTotal, notes }: Pick<DayDetail, "salesTotal" | "notes">):
   return (
     <>
       <Row title="Sales" value={formatMoney(salesTotal, useStore().currency)} />
-      {notes.map(({ id, text, author }) => <Row key={id} title={text} detail={author} />)}
+      {notes.map(({ id, text, author }) => (
+        <Row key={id} title={text} detail={author} />
+      ))}
     </>
   );
 }
@@ -69,7 +83,11 @@ function NoteForm({ date }: { date: string }): ReactNode {
   const add = useAddNote(date);
   useDiscardGuard(form.formState.isDirty);
   return (
-    <Form form={form} submitLabel="Add note" onSubmit={(note) => add.submit(note).then(() => form.reset())}>
+    <Form
+      form={form}
+      submitLabel="Add note"
+      onSubmit={(note) => add.submit(note).then(() => form.reset())}
+    >
       <TextField form={form} name="text" label="Note for the team" multiline />
     </Form>
   );

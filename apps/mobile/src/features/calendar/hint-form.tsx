@@ -22,16 +22,38 @@ const SIZES = [
 export function HintForm(): ReactNode {
   const { today } = useStore();
   const { from, to } = plannableDays(today);
-  const form = useForm(hintSchema(today), { date: useDayParam(), direction: "busier", size: "medium", note: "" });
+  const form = useForm(hintSchema(today), {
+    date: useDayParam(),
+    direction: "busier",
+    size: "medium",
+    note: "",
+  });
   const day = useDay(useWatch({ control: form.control, name: "date" }) || today).data;
   const counted = [day?.holiday, ...(day?.events ?? []).map(({ title }) => title)].filter(Boolean);
   return (
     <FormScreen title="Busier / slower" back="/calendar" form={form} onSubmit={useAddHint().submit}>
       <DateField form={form} name="date" label="Date" min={from} max={to} />
-      {counted.length > 0 && <Notice kind="warn" message={`The sheet already counts ${counted.join(" and ")}. A hint comes on top.`} />}
+      {counted.length > 0 && (
+        <Notice
+          kind="warn"
+          message={`The sheet already counts ${counted.join(" and ")}. A hint comes on top.`}
+        />
+      )}
       <ChoiceField form={form} name="direction" label="Direction" options={DIRECTIONS} />
-      <ChoiceField form={form} name="size" label="Size" options={SIZES} hint="About 10%, 20% or 35%." />
-      <TextField form={form} name="note" label="Note" multiline hint="Optional, up to 200 characters." />
+      <ChoiceField
+        form={form}
+        name="size"
+        label="Size"
+        options={SIZES}
+        hint="About 10%, 20% or 35%."
+      />
+      <TextField
+        form={form}
+        name="note"
+        label="Note"
+        multiline
+        hint="Optional, up to 200 characters."
+      />
     </FormScreen>
   );
 }

@@ -7,7 +7,13 @@ import { formatHours } from "@/ui/format";
 import type { Glyph } from "@/ui/icon";
 import type { CalendarDay } from "./calendar";
 
-export const MARKERS = { Event: Flag, Holiday: Star, Closed: Ban, Partial: Clock, Hint: ArrowUpDown } satisfies Record<string, Glyph>;
+export const MARKERS = {
+  Event: Flag,
+  Holiday: Star,
+  Closed: Ban,
+  Partial: Clock,
+  Hint: ArrowUpDown,
+} satisfies Record<string, Glyph>;
 
 export interface Happening {
   marker: keyof typeof MARKERS;
@@ -32,10 +38,19 @@ export function happeningsOn({ holiday, events, closure, hints, hours }: Calenda
   }
   if (holiday) all.push({ marker: "Holiday", title: holiday, detail: "Already in the sheet" });
   for (const { title, kind, effect } of events) {
-    all.push({ marker: kind === "event" ? "Event" : "Holiday", title, detail: `Already in the sheet as ${effect}` });
+    all.push({
+      marker: kind === "event" ? "Event" : "Holiday",
+      title,
+      detail: `Already in the sheet as ${effect}`,
+    });
   }
   for (const { id, size, direction, note } of hints) {
-    all.push({ marker: "Hint", title: `${HINT_SIZES[size]} ${direction}`, detail: note, entry: { list: "hints", id } });
+    all.push({
+      marker: "Hint",
+      title: `${HINT_SIZES[size]} ${direction}`,
+      detail: note,
+      entry: { list: "hints", id },
+    });
   }
   return all;
 }

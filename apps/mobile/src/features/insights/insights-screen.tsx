@@ -51,19 +51,39 @@ function PlusInsights(): ReactNode {
 function SoldOutEarly({ sellOuts }: { sellOuts: Insights["sevenDays"]["soldOut"] }): ReactNode {
   const [shown, setShown] = useState(SELL_OUTS_AT_FIRST);
   return (
-    <Section title="Sold out early" note={sellOuts.length > 0 ? undefined : "Nothing sold out an hour or more before closing."}>
-      {sellOuts.slice(0, shown).map(({ date, item, at }) => <Row key={date + item} title={item} detail={formatDay(date)} value={at} />)}
-      {sellOuts.length > shown && <Button label={`Show all ${sellOuts.length}`} variant="quiet" onPress={() => setShown(Infinity)} />}
+    <Section
+      title="Sold out early"
+      note={sellOuts.length > 0 ? undefined : "Nothing sold out an hour or more before closing."}
+    >
+      {sellOuts.slice(0, shown).map(({ date, item, at }) => (
+        <Row key={date + item} title={item} detail={formatDay(date)} value={at} />
+      ))}
+      {sellOuts.length > shown && (
+        <Button
+          label={`Show all ${sellOuts.length}`}
+          variant="quiet"
+          onPress={() => setShown(Infinity)}
+        />
+      )}
     </Section>
   );
 }
 
 function TwelveWeeks({ weeks }: Pick<Insights, "weeks">): ReactNode {
   return (
-    <Section title="12 weeks" spaced note="~ marks an estimate: there was no closing count, or a cost was assumed.">
+    <Section
+      title="12 weeks"
+      spaced
+      note="~ marks an estimate: there was no closing count, or a cost was assumed."
+    >
       <TrendGraph title="Waste" weeks={weeks} figure="wastePercent" format={formatPercent} />
       <TrendGraph title="Money lost" weeks={weeks} figure="moneyLost" format={useWholeMoney()} />
-      <PeriodTable title="Week" periods={[...weeks].reverse()} nameOf={({ from }) => formatDay(from, "short")} onPress={({ from }) => router.push(`/weeks/${from}`)} />
+      <PeriodTable
+        title="Week"
+        periods={[...weeks].reverse()}
+        nameOf={({ from }) => formatDay(from, "short")}
+        onPress={({ from }) => router.push(`/weeks/${from}`)}
+      />
     </Section>
   );
 }

@@ -9,9 +9,17 @@ export type Insights = InferResponseType<typeof store.insights.$get>;
 export type Period = Insights["weeks"][number];
 
 export function useInsights() {
-  return useStoreQuery(["insights"], (storeId) => json(store.insights.$get({ param: { storeId } })), { kept: true });
+  return useStoreQuery(
+    ["insights"],
+    (storeId) => json(store.insights.$get({ param: { storeId } })),
+    { kept: true },
+  );
 }
 
 export function useWeek(date: Day) {
-  return useStoreQuery(["week", date], (storeId) => json(store.weeks[":date"].$get({ param: { storeId, date } })), { kept: true });
+  return useStoreQuery(
+    ["week", date],
+    (storeId) => json(store.weeks[":date"].$get({ param: { storeId, date } })),
+    { kept: true },
+  );
 }

@@ -18,8 +18,18 @@ export function PeriodFigures({ period }: { period: Period }): ReactNode {
   return (
     <Column>
       <Split always>
-        <Stat large label="Waste" value={formatPercent(period.wastePercent)} note={period.wastePercent === null ? "Needs a sheet or a closing count" : known} />
-        <Stat large label="Left on the table" value={money(period.moneyLost)} note="leftovers and missed sales" />
+        <Stat
+          large
+          label="Waste"
+          value={formatPercent(period.wastePercent)}
+          note={period.wastePercent === null ? "Needs a sheet or a closing count" : known}
+        />
+        <Stat
+          large
+          label="Left on the table"
+          value={money(period.moneyLost)}
+          note="leftovers and missed sales"
+        />
       </Split>
       <Column gap="none">
         <Row title="Sales" value={money(period.sales)} />
@@ -49,7 +59,11 @@ export function PeriodTable({ title, periods, nameOf, onPress }: PeriodTableProp
       columns={[
         { title, cell: nameOf, width: 1.2 },
         { title: "Sales", cell: ({ sales }) => money(sales) },
-        { title: "Waste", cell: ({ estimated, wastePercent }) => (estimated ? "~" : "") + formatPercent(wastePercent) },
+        {
+          title: "Waste",
+          cell: ({ estimated, wastePercent }) =>
+            (estimated ? "~" : "") + formatPercent(wastePercent),
+        },
         { title: "Lost", cell: ({ moneyLost }) => money(moneyLost) },
       ]}
     />

@@ -22,7 +22,9 @@ export function TrendGraph({ title, weeks, figure, format }: TrendGraphProps): R
   const { accent } = useColors();
   const [width, setWidth] = useState(0);
   // The chart has no gaps and fails without two points, so it gets only the weeks that are known.
-  const points = weeks.flatMap(({ from, [figure]: value }) => (value === null ? [] : { from, timestamp: Date.parse(from), value }));
+  const points = weeks.flatMap(({ from, [figure]: value }) =>
+    value === null ? [] : { from, timestamp: Date.parse(from), value },
+  );
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last || first === last) {
     return <Text tone="muted">{title}: the graph starts once two weeks are known.</Text>;
@@ -33,7 +35,9 @@ export function TrendGraph({ title, weeks, figure, format }: TrendGraphProps): R
     <Column gap="xs">
       <Inline justify="space-between">
         <Text variant="strong">{title}</Text>
-        <Text variant="caption" tone="muted">highest {format(highest)}</Text>
+        <Text variant="caption" tone="muted">
+          highest {format(highest)}
+        </Text>
       </Inline>
       <View
         role="img"
@@ -42,7 +46,11 @@ export function TrendGraph({ title, weeks, figure, format }: TrendGraphProps): R
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && (
-          <LineChart.Provider data={points} xDomain={[first.timestamp, last.timestamp]} yRange={{ min: 0, max: highest * HEADROOM || 1 }}>
+          <LineChart.Provider
+            data={points}
+            xDomain={[first.timestamp, last.timestamp]}
+            yRange={{ min: 0, max: highest * HEADROOM || 1 }}
+          >
             <LineChart width={width} height={HEIGHT} yGutter={2}>
               <LineChart.Path color={accent} width={2.5} />
             </LineChart>
@@ -52,7 +60,9 @@ export function TrendGraph({ title, weeks, figure, format }: TrendGraphProps): R
       <Rule solid />
       <Inline justify="space-between">
         {[first, last].map(({ from, value }) => (
-          <Text key={from} variant="label" tone="muted">{formatDay(from, "short")} · {format(value)}</Text>
+          <Text key={from} variant="label" tone="muted">
+            {formatDay(from, "short")} · {format(value)}
+          </Text>
         ))}
       </Inline>
     </Column>

@@ -21,7 +21,12 @@ export function WeekScreen(): ReactNode {
           <>
             <PeriodFigures period={week} />
             <Section title="By day">
-              <PeriodTable title="Day" periods={week.days} nameOf={({ from }) => formatDay(from)} onPress={({ from }) => router.push(`/days/${from}`)} />
+              <PeriodTable
+                title="Day"
+                periods={week.days}
+                nameOf={({ from }) => formatDay(from)}
+                onPress={({ from }) => router.push(`/days/${from}`)}
+              />
             </Section>
             <Section title="By item">
               <Table

@@ -15,7 +15,8 @@ import { Column } from "@/ui/layout";
 import { Notice } from "@/ui/notice";
 import { TYPE_OPTIONS, useUploadPhoto } from "./photos";
 
-const CAMERA_DENIED = "Daybake may not use the camera. Allow it in Settings, or choose a photo from your library.";
+const CAMERA_DENIED =
+  "Daybake may not use the camera. Allow it in Settings, or choose a photo from your library.";
 
 export function PhotoForm(): ReactNode {
   const type = useLocalSearchParams().type === "uniform" ? "uniform" : "display";
@@ -32,7 +33,10 @@ export function PhotoForm(): ReactNode {
     );
   }
   useEffect(() => {
-    interruptedPhoto().then((uri) => uri && setPicture({ id: randomUUID(), uri }), () => {});
+    interruptedPhoto().then(
+      (uri) => uri && setPicture({ id: randomUUID(), uri }),
+      () => {},
+    );
   }, []);
 
   async function openCamera(): Promise<void> {
@@ -46,12 +50,31 @@ export function PhotoForm(): ReactNode {
   }
 
   return (
-    <FormScreen title="Add a photo" back="/photos" form={form} onSubmit={send} submitLabel="Upload" onSaved={() => router.dismissTo(`/photos?type=${form.getValues("type")}`)}>
-      {picture && <Image source={picture.uri} alt="The new photo" contentFit="contain" style={{ height: 240 }} />}
+    <FormScreen
+      title="Add a photo"
+      back="/photos"
+      form={form}
+      onSubmit={send}
+      submitLabel="Upload"
+      onSaved={() => router.dismissTo(`/photos?type=${form.getValues("type")}`)}
+    >
+      {picture && (
+        <Image
+          source={picture.uri}
+          accessibilityLabel="The new photo"
+          contentFit="contain"
+          style={{ height: 240 }}
+        />
+      )}
       {trouble && <Notice kind="warn" message={trouble} />}
       <Column gap="sm">
         <Button label="Take a photo" icon={Camera} variant="secondary" onPress={openCamera} />
-        <Button label="Choose from library" icon={Images} variant="secondary" onPress={() => show(choosePhoto())} />
+        <Button
+          label="Choose from library"
+          icon={Images}
+          variant="secondary"
+          onPress={() => show(choosePhoto())}
+        />
       </Column>
       <ChoiceField form={form} name="type" label="Type" options={TYPE_OPTIONS} />
       <TextField form={form} name="caption" label="Caption" hint="Optional." />

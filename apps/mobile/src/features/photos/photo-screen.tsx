@@ -16,18 +16,33 @@ export function PhotoScreen(): ReactNode {
   const deletion = useDeletePhoto();
 
   async function remove(): Promise<void> {
-    const question = { title: "Delete this photo?", message: "This cannot be undone.", action: "Delete", destructive: true };
+    const question = {
+      title: "Delete this photo?",
+      message: "This cannot be undone.",
+      action: "Delete",
+      destructive: true,
+    };
     if ((await confirm(question)) && (await deletion.run(id))) goBack("/photos");
   }
 
   return (
-    <Screen title="Photo" subtitle={query.data && `${formatDay(query.data.day, "full")}, ${query.data.time}`} back="/photos">
+    <Screen
+      title="Photo"
+      subtitle={query.data && `${formatDay(query.data.day, "full")}, ${query.data.time}`}
+      back="/photos"
+    >
       <QueryView query={query}>
         {(photo) => (
           <>
             <StoredImage photo={photo} size="full" />
             {photo.caption ? <Text>{photo.caption}</Text> : null}
-            <Button label="Delete photo" variant="danger" writes busy={deletion.busy} onPress={remove} />
+            <Button
+              label="Delete photo"
+              variant="danger"
+              writes
+              busy={deletion.busy}
+              onPress={remove}
+            />
           </>
         )}
       </QueryView>

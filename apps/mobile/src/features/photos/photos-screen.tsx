@@ -26,13 +26,30 @@ export function PhotosScreen(): ReactNode {
 function Album(): ReactNode {
   const type: PhotoType = useLocalSearchParams().type === "uniform" ? "uniform" : "display";
   const query = usePhotos(type);
-  const add = <Button label="Add a photo" icon={Camera} writes onPress={() => router.push(`/photos/new?type=${type}`)} />;
+  const add = (
+    <Button
+      label="Add a photo"
+      icon={Camera}
+      writes
+      onPress={() => router.push(`/photos/new?type=${type}`)}
+    />
+  );
   return (
     <Screen title="Photos" back="/account" query={query} footer={add}>
-      <Segmented label="Type" options={TYPE_OPTIONS} value={type} onChange={(chosen) => router.setParams({ type: chosen })} />
+      <Segmented
+        label="Type"
+        options={TYPE_OPTIONS}
+        value={type}
+        onChange={(chosen) => router.setParams({ type: chosen })}
+      />
       <QueryView query={query}>{(photos) => <ByDay photos={photos} type={type} />}</QueryView>
       {query.hasNextPage && (
-        <Button label="Show older photos" variant="secondary" busy={query.isFetchingNextPage} onPress={() => query.fetchNextPage()} />
+        <Button
+          label="Show older photos"
+          variant="secondary"
+          busy={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
       )}
     </Screen>
   );
@@ -40,16 +57,30 @@ function Album(): ReactNode {
 
 function ByDay({ photos, type }: { photos: Photo[]; type: PhotoType }): ReactNode {
   if (photos.length === 0) {
-    return <Empty icon={Camera} title={`No ${type} photos yet.`} message="Add one, so that every shift can see how it should look." />;
+    return (
+      <Empty
+        icon={Camera}
+        title={`No ${type} photos yet.`}
+        message="Add one, so that every shift can see how it should look."
+      />
+    );
   }
   return [...new Set(photos.map(({ day }) => day))].map((day) => (
     <Section key={day} title={formatDay(day, "full")} spaced>
       <Inline wrap>
-        {photos.filter((photo) => photo.day === day).map((photo) => (
-          <Tap key={photo.id} filled aria-label={photo.caption || `Photo taken at ${photo.time}`} style={{ width: "31%" }} onPress={() => router.push(`/photos/${photo.id}`)}>
-            <StoredImage photo={photo} size="thumbnail" />
-          </Tap>
-        ))}
+        {photos
+          .filter((photo) => photo.day === day)
+          .map((photo) => (
+            <Tap
+              key={photo.id}
+              filled
+              aria-label={photo.caption || `Photo taken at ${photo.time}`}
+              style={{ width: "31%" }}
+              onPress={() => router.push(`/photos/${photo.id}`)}
+            >
+              <StoredImage photo={photo} size="thumbnail" />
+            </Tap>
+          ))}
       </Inline>
     </Section>
   ));

@@ -22,7 +22,8 @@ export function usePhotos(type: PhotoType) {
   const storeId = useStore().id;
   return useInfiniteQuery({
     queryKey: storeKey(storeId, ["photos", type]),
-    queryFn: ({ pageParam }) => json(photos.$get({ param: { storeId }, query: { type, before: pageParam || undefined } })),
+    queryFn: ({ pageParam }) =>
+      json(photos.$get({ param: { storeId }, query: { type, before: pageParam || undefined } })),
     initialPageParam: "",
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages.flatMap((page) => page.photos),
@@ -30,18 +31,28 @@ export function usePhotos(type: PhotoType) {
 }
 
 export function usePhoto(photoId: string) {
-  return useStoreQuery(["photo", photoId], (storeId) => json(photos[":photoId"].$get({ param: { storeId, photoId } })));
+  return useStoreQuery(["photo", photoId], (storeId) =>
+    json(photos[":photoId"].$get({ param: { storeId, photoId } })),
+  );
 }
 
 /** Sending one id again adds no second photo. */
 export function useUploadPhoto() {
   return useWrite(
     async ({ uri, ...details }: PhotoDetails & { id: string; uri: string }, storeId) =>
-      json(api.photos.$post({ query: { ...details, storeId } }, upload(await bytesAt(uri), UPLOAD_SECONDS))),
+      json(
+        api.photos.$post(
+          { query: { ...details, storeId } },
+          upload(await bytesAt(uri), UPLOAD_SECONDS),
+        ),
+      ),
     { done: "Photo added" },
   );
 }
 
 export function useDeletePhoto() {
-  return useWrite((photoId: string, storeId) => json(photos[":photoId"].$delete({ param: { storeId, photoId } })), { done: "Photo deleted" });
+  return useWrite(
+    (photoId: string, storeId) => json(photos[":photoId"].$delete({ param: { storeId, photoId } })),
+    { done: "Photo deleted" },
+  );
 }

@@ -6,14 +6,23 @@ import { useSession } from "@/platform/session";
 import { useColors } from "@/ui/theme";
 import type { Photo } from "./photos";
 
-export function StoredImage({ photo, size }: { photo: Photo; size: "thumbnail" | "full" }): ReactNode {
+export function StoredImage({
+  photo,
+  size,
+}: {
+  photo: Photo;
+  size: "thumbnail" | "full";
+}): ReactNode {
   const uri = `${SERVER_ADDRESS}/stores/${useStore().id}/photos/${photo.id}/${size}`;
   const token = useSession()?.token;
-  const source = useMemo(() => ({ uri, headers: { Authorization: `Bearer ${token}` } }), [uri, token]);
+  const source = useMemo(
+    () => ({ uri, headers: { Authorization: `Bearer ${token}` } }),
+    [uri, token],
+  );
   return (
     <Image
       source={source}
-      alt={photo.caption || `A ${photo.type} photo`}
+      accessibilityLabel={photo.caption || `A ${photo.type} photo`}
       // Nothing of a store may stay on the phone after sign-out.
       cachePolicy="memory"
       contentFit={size === "full" ? "contain" : "cover"}

@@ -18,10 +18,23 @@ const ROLE_DETAILS = {
 
 export function PersonForm({ person }: { person?: Person }): ReactNode {
   const { memberId, role } = useStore();
-  const form = useForm(staffSchema, { name: person?.name ?? "", email: person?.email ?? "", role: person?.role ?? "crew" });
-  const roles = grantableRoles({ id: memberId, role }).map((value) => ({ value, label: ROLE_NAMES[value], detail: ROLE_DETAILS[value] }));
+  const form = useForm(staffSchema, {
+    name: person?.name ?? "",
+    email: person?.email ?? "",
+    role: person?.role ?? "crew",
+  });
+  const roles = grantableRoles({ id: memberId, role }).map((value) => ({
+    value,
+    label: ROLE_NAMES[value],
+    detail: ROLE_DETAILS[value],
+  }));
   return (
-    <FormScreen title={person ? "Edit person" : "Add a person"} back="/staff" form={form} onSubmit={useSavePerson(person?.id).submit}>
+    <FormScreen
+      title={person ? "Edit person" : "Add a person"}
+      back="/staff"
+      form={form}
+      onSubmit={useSavePerson(person?.id).submit}
+    >
       <TextField form={form} name="name" label="Name" />
       <TextField form={form} name="email" label="Email" email hint="Crew can do without one." />
       <ChoiceField form={form} name="role" label="Role" options={roles} />

@@ -17,9 +17,18 @@ import { type Person, ROLE_NAMES, useRemovePerson, useStaff } from "./staff";
 
 export function StaffScreen(): ReactNode {
   const query = useStaff();
-  const add = <Button label="Add a person" icon={UserPlus} writes onPress={() => router.push("/staff/new")} />;
+  const add = (
+    <Button label="Add a person" icon={UserPlus} writes onPress={() => router.push("/staff/new")} />
+  );
   return (
-    <Screen title="Staff" subtitle={useStore().name} back="/account" query={query} scroll={!query.data} footer={add}>
+    <Screen
+      title="Staff"
+      subtitle={useStore().name}
+      back="/account"
+      query={query}
+      scroll={!query.data}
+      footer={add}
+    >
       <QueryView query={query}>
         {(staff) => (
           <List
@@ -40,7 +49,9 @@ function PersonRow({ person }: { person: Person }): ReactNode {
   const removal = useRemovePerson();
   const detail = [ROLE_NAMES[person.role], person.email].filter(Boolean).join(" · ");
   if (person.status === "removed") {
-    return <Row title={person.name} detail={detail} tone="muted" value={<Badge label="Removed" />} />;
+    return (
+      <Row title={person.name} detail={detail} tone="muted" value={<Badge label="Removed" />} />
+    );
   }
 
   function edit(): void {
@@ -53,7 +64,14 @@ function PersonRow({ person }: { person: Person }): ReactNode {
     const refusal = refuseRemoval(me, person);
     if (refusal) return toast.error(refusal.message);
     const message = "They lose access to this store at once. You can add them again later.";
-    if (await confirm({ title: `Remove ${person.name}?`, message, action: "Remove", destructive: true })) {
+    if (
+      await confirm({
+        title: `Remove ${person.name}?`,
+        message,
+        action: "Remove",
+        destructive: true,
+      })
+    ) {
       await removal.run(person.id);
     }
   }
@@ -65,7 +83,9 @@ function PersonRow({ person }: { person: Person }): ReactNode {
         detail={detail}
         value={<Badge label={person.id === memberId ? "You" : "Active"} />}
         onPress={edit}
-        action={<IconButton label={`Remove ${person.name}`} icon={Trash} tone="muted" onPress={remove} />}
+        action={
+          <IconButton label={`Remove ${person.name}`} icon={Trash} tone="muted" onPress={remove} />
+        }
       />
     </Swipe>
   );

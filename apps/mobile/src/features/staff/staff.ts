@@ -11,7 +11,10 @@ export type Person = InferResponseType<typeof staff.$get>["staff"][number];
 export const ROLE_NAMES = { owner: "Owner", manager: "Manager", crew: "Crew" };
 
 export function useStaff() {
-  return useStoreQuery(["staff"], async (storeId) => (await json(staff.$get({ param: { storeId } }))).staff);
+  return useStoreQuery(
+    ["staff"],
+    async (storeId) => (await json(staff.$get({ param: { storeId } }))).staff,
+  );
 }
 
 /** Adds a person, or with an id edits one. */
@@ -26,5 +29,8 @@ export function useSavePerson(staffId?: string) {
 }
 
 export function useRemovePerson() {
-  return useWrite((staffId: string, storeId) => json(staff[":staffId"].$delete({ param: { storeId, staffId } })), { done: "Removed" });
+  return useWrite(
+    (staffId: string, storeId) => json(staff[":staffId"].$delete({ param: { storeId, staffId } })),
+    { done: "Removed" },
+  );
 }

@@ -26,9 +26,21 @@ export function SupportScreen(): ReactNode {
 
   return (
     <Screen title="Contact support" back="/account" query={query}>
-      {receipt && <Notice kind="good" title="We have your message" message={`Your receipt number is ${receipt}.`} />}
+      {receipt && (
+        <Notice
+          kind="good"
+          title="We have your message"
+          message={`Your receipt number is ${receipt}.`}
+        />
+      )}
       <Form form={form} onSubmit={submit} submitLabel="Send">
-        <TextField form={form} name="body" label="Message" multiline hint={`We reply within ${REPLY_WITHIN_HOURS} hours, here and by email.`} />
+        <TextField
+          form={form}
+          name="body"
+          label="Message"
+          multiline
+          hint={`We reply within ${REPLY_WITHIN_HOURS} hours, here and by email.`}
+        />
       </Form>
       {query.data?.messages.map(({ receiptNo, body, reply }) => (
         <Section key={receiptNo} title={receiptNo} aside={reply ? "Answered" : "Waiting"} spaced>
