@@ -14,6 +14,12 @@ const tasks = {
     run("tsc", ["-p", "apps/mobile/tsconfig.json"]);
   },
   "build:web": async () => (await import("../bin/launcher/web-build.js")).buildWebApp(),
+  "build:native": () => {
+    const output = ["--output-dir", ".expo/native"];
+    run("expo", ["export", "--platform", "ios", "--platform", "android", ...output], {
+      cwd: "apps/mobile",
+    });
+  },
   "test:unit": (args) => run("vitest", ["run", ...args]),
   "test:native": (args) => run("jest", args, { cwd: "apps/mobile" }),
   "test:acceptance": async (args) => {

@@ -23,7 +23,6 @@ const settings = yup.object({
   ),
   HOST: setting("HOST").default("127.0.0.1"),
   PORT: whole("PORT", 0, 65535).default(4000),
-  PUBLIC_URL: address("PUBLIC_URL", "https", "http"),
   TRUSTED_PROXIES: whole("TRUSTED_PROXIES", 0, 10).default(0),
   LOG_LEVEL: choice("LOG_LEVEL", ["debug", "info", "warn", "error"]).default("info"),
   SMTP_URL: address("SMTP_URL", "smtp", "smtps"),
