@@ -55,7 +55,11 @@ test("acceptance 11: a display photo appears in the grid under Display", async (
   await expect(page.getByAltText("The new photo")).toBeVisible();
   await page.getByRole("textbox", { name: "Caption" }).fill(AWKWARD);
 
-  await page.route("**/photos?storeId*", (route) => route.abort(), { times: 1 });
+  await page.context().route(
+    ({ pathname }) => pathname === "/photos",
+    (route) => route.abort(),
+    { times: 1 },
+  );
   await button(page, "Upload").click();
   await expect(page.getByText("Can't reach the server")).toBeVisible();
   await button(page, "Upload").click();

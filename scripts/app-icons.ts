@@ -20,4 +20,3 @@ async function draw(name: string, pixels: number, margin: number, ground = "none
 mkdirSync(ASSETS, { recursive: true });
 await draw("icon.png", 1024, 9, "#B01E2D");
 await draw("mark.png", 1024, 22);
-await draw("favicon.png", 64, 2, "#B01E2D");

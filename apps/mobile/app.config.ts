@@ -19,7 +19,7 @@ const config: ExpoConfig = {
       (name) => `android.permission.${name}`,
     ),
   },
-  web: { output: "single", favicon: "./assets/favicon.png" },
+  web: { output: "single" },
   experiments: { baseUrl: "/app" },
   plugins: [
     ["expo-router", { sitemap: false, asyncRoutes: false }],
