@@ -56,6 +56,8 @@ const ACCESS = {
   "PUT /stores/:storeId/closed-checks/:date": "member",
   "GET /stores/:storeId/insights": "plus",
   "GET /stores/:storeId/weeks/:date": "plus",
+  "GET /stores/:storeId/hours": "member",
+  "PUT /stores/:storeId/hours": "member",
   "POST /photos": "plus",
   "GET /stores/:storeId/photos": "plus",
   "GET /stores/:storeId/photos/:photoId": "plus",

@@ -1,4 +1,6 @@
 import Camera from "lucide-react-native/icons/camera";
+import Clock from "lucide-react-native/icons/clock";
+import FileUp from "lucide-react-native/icons/file-up";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Tablet from "lucide-react-native/icons/tablet";
 import UserX from "lucide-react-native/icons/user-x";
@@ -12,15 +14,13 @@ export interface AccountLink extends Pick<RowProps, "title" | "detail" | "icon" 
 
 /** The screens that Account leads to. A section without rows is left out. */
 export const ACCOUNT_LINKS: Record<"baking" | "store" | "help", AccountLink[]> = {
-  // The menu, sales, orders and planning.
-  baking: [],
-  // Hours, events, staff, tablets and photos.
+  baking: [{ title: "Bring in sales", icon: FileUp, href: "/import" }],
   store: [
+    { title: "Opening hours", icon: Clock, href: "/hours" },
     { title: "Staff", icon: Users, href: "/staff" },
     { title: "Photos", icon: Camera, href: "/photos" },
     { title: "Kitchen tablets", icon: Tablet, href: "/tablets" },
   ],
-  // Support and deleting the account.
   help: [
     { title: "Contact support", icon: LifeBuoy, href: "/support" },
     { title: "Delete account", icon: UserX, href: "/delete-account", tone: "accent" },

@@ -1,5 +1,6 @@
 import type { ClosedAnswer, NewClosure, NewHint } from "@daybake/core/calendar";
 import type { Day } from "@daybake/core/days";
+import type { OpeningHours } from "@daybake/core/opening-hours";
 import type { InferResponseType } from "hono/client";
 import { useStoreQuery } from "@/features/stores/use-store-query";
 import { useWrite } from "@/features/stores/use-write";
@@ -76,5 +77,18 @@ export function useRemove(entries: "closures" | "hints") {
   return useWrite(
     (id: string, storeId) => json(store[entries][":id"].$delete({ param: { storeId, id } })),
     { done: "Removed" },
+  );
+}
+
+export function useHours() {
+  return useStoreQuery(["hours"], (storeId) => json(store.hours.$get({ param: { storeId } })), {
+    staleTime: 0,
+  });
+}
+
+export function useSaveHours() {
+  return useWrite(
+    (hours: OpeningHours, storeId) => json(store.hours.$put({ param: { storeId }, json: hours })),
+    { done: "Hours saved" },
   );
 }

@@ -12,7 +12,7 @@ import { space, useColors } from "@/ui/theme";
 import type { CalendarDay } from "./calendar";
 import { happeningsOn, MARKERS } from "./markers";
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 /** `days` start on a Monday. `month` is `YYYY-MM`. */
 export function MonthGrid({ days, month }: { days: CalendarDay[]; month: string }): ReactNode {

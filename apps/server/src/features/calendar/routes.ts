@@ -2,6 +2,7 @@ import { closedCheckSchema, closureSchema, hintSchema } from "@daybake/core/cale
 import { addDays } from "@daybake/core/days";
 import { day, id } from "@daybake/core/fields";
 import { kitchenNoteSchema } from "@daybake/core/kitchen-events";
+import { openingHoursSchema } from "@daybake/core/opening-hours";
 import * as yup from "yup";
 import { allow } from "../../platform/http/gate.ts";
 import { body, datedBody, params } from "../../platform/http/input.ts";
@@ -9,6 +10,7 @@ import { router } from "../../platform/http/router.ts";
 import { fresh } from "../changes/fresh.ts";
 import { answerClosedCheck, closedChecks } from "./closed-check.ts";
 import { addClosure, addHint, removeEntry } from "./entries.ts";
+import { readHours, saveHours } from "./opening-hours.ts";
 import { readDay, readDays } from "./read-days.ts";
 
 /** Six weeks: the most that a month's grid needs. */
@@ -68,6 +70,13 @@ export const calendarRoutes = router()
   })
   .delete("/stores/:storeId/hints/:id", member, entry, async (c) => {
     await removeEntry(c.var.services, "demandHints", c.var.store.id, c.req.valid("param").id);
+    return c.json({});
+  })
+  .get("/stores/:storeId/hours", member, async (c) =>
+    c.json(await readHours(c.var.services, c.var.store)),
+  )
+  .put("/stores/:storeId/hours", member, body(openingHoursSchema), async (c) => {
+    await saveHours(c.var.services, c.var.store.id, c.req.valid("json"));
     return c.json({});
   })
   .get("/stores/:storeId/closed-checks", member, fresh, async (c) => {

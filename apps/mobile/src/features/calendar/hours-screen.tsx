@@ -1,0 +1,48 @@
+import { type OpeningHours, openingHoursSchema } from "@daybake/core/opening-hours";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { TimeField, ToggleField } from "@/ui/form/fields";
+import { FormScreen } from "@/ui/form/form";
+import { useForm } from "@/ui/form/use-form";
+import { formatWeekday } from "@/ui/format";
+import { Column, Split } from "@/ui/layout";
+import { QueryView } from "@/ui/query-view";
+import { Screen } from "@/ui/screen";
+import { useHours, useSaveHours } from "./calendar";
+import { WEEKDAYS } from "./month-grid";
+
+export function HoursScreen(): ReactNode {
+  const query = useHours();
+  if (query.data && query.isFetchedAfterMount) return <HoursForm hours={query.data} />;
+  return (
+    <Screen title="Opening hours" back="/account">
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+function HoursForm({ hours }: { hours: OpeningHours }): ReactNode {
+  const form = useForm(openingHoursSchema, hours);
+  const week = useWatch({ control: form.control, name: "week" });
+  return (
+    <FormScreen title="Opening hours" back="/account" form={form} onSubmit={useSaveHours().submit}>
+      {WEEKDAYS.map((weekday) => (
+        <Column key={weekday} role="group" aria-label={formatWeekday(weekday)}>
+          <ToggleField form={form} name={`week.${weekday}.open`} label={formatWeekday(weekday)} />
+          {week[weekday]?.open && (
+            <Split always>
+              <TimeField form={form} name={`week.${weekday}.opensAt`} label="Opens" />
+              <TimeField form={form} name={`week.${weekday}.closesAt`} label="Closes" />
+            </Split>
+          )}
+        </Column>
+      ))}
+      <TimeField
+        form={form}
+        name="sheetTime"
+        label="Sheet ready at"
+        hint="Before the first baker arrives."
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,21 @@
+import * as yup from "yup";
+import { flag, time } from "./fields.ts";
+
+const weekday = yup.object({
+  open: flag("Open").required(),
+  opensAt: time("Opening time").required(),
+  closesAt: time("Closing time").required(),
+});
+
+export const openingHoursSchema = yup.object({
+  /** From Sunday to Saturday. */
+  week: yup
+    .array(weekday.required())
+    .label("The week")
+    .required()
+    .length(7, "The week must have seven days.")
+    .test("open", "Open on at least one day.", (week) => week.some((day) => day?.open)),
+  sheetTime: time("Sheet time").required(),
+});
+
+export type OpeningHours = yup.InferType<typeof openingHoursSchema>;
