@@ -8,7 +8,9 @@ import { Text } from "@/ui/text";
 import { useColors } from "@/ui/theme";
 import type { Period } from "./insights";
 
-const HEIGHT = 150;
+const HEIGHT = 130;
+/** The chart keeps this much free under its zero line, for labels that are not used here. */
+const LABEL_ROOM = 40;
 const HEADROOM = 1.15;
 
 interface TrendGraphProps {
@@ -42,7 +44,7 @@ export function TrendGraph({ title, weeks, figure, format }: TrendGraphProps): R
       <View
         role="img"
         aria-label={`${title} by week, from ${format(first.value)} to ${format(last.value)}`}
-        style={{ height: HEIGHT }}
+        style={{ height: HEIGHT, overflow: "hidden" }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && (
@@ -51,7 +53,7 @@ export function TrendGraph({ title, weeks, figure, format }: TrendGraphProps): R
             xDomain={[first.timestamp, last.timestamp]}
             yRange={{ min: 0, max: highest * HEADROOM || 1 }}
           >
-            <LineChart width={width} height={HEIGHT} yGutter={2}>
+            <LineChart width={width} height={HEIGHT + LABEL_ROOM} yGutter={2}>
               <LineChart.Path color={accent} width={2.5} />
             </LineChart>
           </LineChart.Provider>
