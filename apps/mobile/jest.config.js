@@ -7,7 +7,6 @@ const UNCOMPILED = [
   "expo",
   "@expo",
   "standard-navigation",
-  "@sentry",
   "@shopify/flash-list",
   "@hookform",
   "lucide-react-native",
