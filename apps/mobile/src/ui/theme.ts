@@ -1,5 +1,6 @@
 import { createContext, use } from "react";
-import { Platform, useColorScheme, useWindowDimensions } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
+import { useIsDark } from "@/platform/color-scheme";
 
 const light = {
   paper: "#FDFCF9",
@@ -41,7 +42,7 @@ const dark: Colors = {
 export type Tone = "ink" | "muted" | "accent" | "good" | "warn" | "paper";
 
 export function useColors(): Colors {
-  return useColorScheme() === "dark" ? dark : light;
+  return useIsDark() ? dark : light;
 }
 
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 };
