@@ -161,6 +161,8 @@ test("offline changes outlast a reload, and arrive once with their own times", a
   await readyForOffline(page, "lines");
 
   await context.setOffline(true);
+  // Offline emulation can let a request through just after a reload, so the outage is real too.
+  await daybake.stopListening();
   await page.clock.fastForward(HOUR);
   await sheetLine(page, "Croissant").click();
   await soldOut(page, "Croissant").click();
@@ -175,6 +177,7 @@ test("offline changes outlast a reload, and arrive once with their own times", a
   await page.route("**/kitchen/events", (route) => route.fetch().then(() => route.abort()), {
     times: 1,
   });
+  await daybake.listenAgain();
   await context.setOffline(false);
   await allSent(page);
   expect(await daybake.db.selectFrom("kitchenEvents").select("id").execute()).toHaveLength(2);

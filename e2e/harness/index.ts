@@ -1,5 +1,5 @@
 import { test as base, expect, type Page } from "@playwright/test";
-import { listen } from "../../apps/server/src/listen.ts";
+import { listen, type Listening } from "../../apps/server/src/listen.ts";
 import {
   openTestDaybake,
   type TestDaybake,
@@ -15,7 +15,11 @@ interface Fixtures {
   /** The server's starting time and settings: `test.use({ server: { now } })`. */
   server: TestOptions;
   /** The real server, as in its own tests: `make`, `db`, `clock`, `mailbox`, `request`, `tick`. */
-  daybake: TestDaybake & { url: string };
+  daybake: TestDaybake & {
+    url: string;
+    stopListening: () => Promise<void>;
+    listenAgain: () => Promise<void>;
+  };
   /** Opens a path of the app as that person, skipping the code. With a store, skips the picker. */
   signIn: (
     person: { token: string; email: string },
@@ -45,8 +49,18 @@ export const test = base.extend<Fixtures>({
 
   daybake: async ({ server }, use) => {
     await using daybake = await openTestDaybake(server);
-    await using listening = await listen(daybake.services);
-    await use({ ...daybake, url: listening.url });
+    let listening: Listening | undefined = await listen(daybake.services);
+    const { url } = listening;
+    daybake.services.config.PORT = Number(new URL(url).port);
+    const stopListening = async (): Promise<void> => {
+      await listening?.[Symbol.asyncDispose]();
+      listening = undefined;
+    };
+    const listenAgain = async (): Promise<void> => {
+      listening = await listen(daybake.services);
+    };
+    await use({ ...daybake, url, stopListening, listenAgain });
+    await stopListening();
   },
 
   baseURL: ({ daybake }, use) => use(daybake.url),
