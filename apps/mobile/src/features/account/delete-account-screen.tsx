@@ -2,6 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import * as yup from "yup";
+import { forgetOnDevice } from "@/features/sign-in/known-users";
+import { useProfile } from "@/features/stores/use-store";
 import { useWrite } from "@/features/stores/use-write";
 import { api, json } from "@/platform/api";
 import { endSession } from "@/platform/session";
@@ -26,10 +28,12 @@ export function DeleteAccountScreen(): ReactNode {
     queryKey: ["sole-owner"],
     queryFn: () => json(api.account.delete.$get()),
   });
+  const { email } = useProfile();
   const form = useForm(confirmation, { word: "" });
   const deletion = useWrite(
     async () => {
       await api.account.delete.$post();
+      await forgetOnDevice(email);
       await endSession();
     },
     { done: "Your account is deleted" },
