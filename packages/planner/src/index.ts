@@ -1,5 +1,4 @@
 // The input, and who decides what: store.ts. Sheets: planDays. Scorecards: replay.
-export { type Stance, STANCES } from "@daybake/core/stances";
 export { type Demand, likelyRange } from "./demand.ts";
 export { hintFactor } from "./hints.ts";
 export { evenPace, paceOf, shareBefore, shareWithin, tradePassed } from "./pace.ts";

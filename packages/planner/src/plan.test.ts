@@ -1,6 +1,7 @@
+import { STANCES } from "@daybake/core/stances";
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
-import { likelyRange, planDays, replay, STANCES, walkForward } from "./index.ts";
+import { likelyRange, planDays, replay, walkForward } from "./index.ts";
 import { dateOf, FIRST_DAY, madeUpStore, planOn } from "./testing/made-up.ts";
 
 const range = (from, to) => ({ from: dateOf(from), to: dateOf(to) });

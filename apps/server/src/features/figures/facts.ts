@@ -1,10 +1,8 @@
-import { addDays, type Day, type DayRange } from "@daybake/core/days";
+import type { Day, DayRange } from "@daybake/core/days";
 import type { Money } from "@daybake/core/money";
-import { type Pace, paceOf } from "@daybake/planner";
 import { sql } from "kysely";
 import type { Services } from "../../platform/services.ts";
-
-const PACE_DAYS = 56;
+import { ordersRungUp } from "../sheets/planning/orders.ts";
 
 export interface TillDay {
   date: Day;
@@ -80,13 +78,7 @@ export async function productFacts(
       ) sightings group by product_id
     ), days as (
       select ${from}::date + n as date from generate_series(0, ${to}::date - ${from}::date) n
-    ), ordered as (
-      select date, product_id, sum(quantity) as units
-      from days, orders join order_lines on order_id = orders.id
-      where store_id = ${storeId} and through_till and extract(dow from date) = any(weekdays)
-        and date between first_date and coalesce(last_date, date)
-      group by date, product_id
-    )
+    ), ordered as (${ordersRungUp(storeId, { from, to })})
     select date, product_id, name, shelf_life_days,
       coalesce(past.price, products.price) as price, coalesce(past.cost, products.cost) as cost,
       greatest(coalesce(sales.units, 0) - coalesce(ordered.units, 0), 0) as till_sold, last_sale_minute,
@@ -102,30 +94,4 @@ export async function productFacts(
       where past_prices.product_id = products.id and until >= date order by until limit 1
     ) past on true`.execute(db);
   return rows;
-}
-
-/** How each product sells through the day, by its id. One that sells little borrows the store's. */
-export async function paces(
-  { db }: Services,
-  storeId: string,
-  last: Day,
-): Promise<(productId: string) => Pace | null> {
-  const { rows } = await sql<{ productId: string | null; hour: number; units: number }>`
-    select product_id, hour - 1 as hour, sum(units * multiplier) as units
-    from daily_sales join till_items on till_items.id = till_item_id,
-      unnest(by_hour) with ordinality as hours (units, hour)
-    where daily_sales.store_id = ${storeId} and date between ${addDays(last, 1 - PACE_DAYS)} and ${last} and units > 0
-    group by product_id, hour`.execute(db);
-  const quarters = (hours: typeof rows) =>
-    hours.flatMap(({ hour, units }) =>
-      [0, 15, 30, 45].map((minute) => ({ minute: hour * 60 + minute, units: units / 4 })),
-    );
-  const ofStore = paceOf(quarters(rows));
-  const own = new Map(
-    Array.from(
-      Map.groupBy(rows, (row) => row.productId),
-      ([id, hours]) => [id, paceOf(quarters(hours), ofStore)],
-    ),
-  );
-  return (productId) => own.get(productId) ?? ofStore;
 }

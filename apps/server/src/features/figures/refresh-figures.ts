@@ -7,8 +7,9 @@ import type { Store } from "../../platform/database/tables/stores.ts";
 import type { Services } from "../../platform/services.ts";
 import { carriedStock } from "../kitchen/carried-stock.ts";
 import { openDays } from "../stores/open-days.ts";
-import { paces, productFacts, reportedSpan, type TillDay, tillDays } from "./facts.ts";
+import { productFacts, reportedSpan, type TillDay, tillDays } from "./facts.ts";
 import { flagLowDays } from "./flag-low-days.ts";
+import { type Paces, readPaces } from "./paces.ts";
 import { type ProductDay, productDay } from "./product-day.ts";
 
 // Keeps each statement, and the memory behind it, small however long the history is.
@@ -42,14 +43,14 @@ export async function refreshFigures(services: Services, store: Store, since: Da
   const from = last && unsettled > span.from ? unsettled : span.from;
 
   const till = await tillDays(services, store.id, from);
-  const paceOf = await paces(services, store.id, span.to);
+  const paces = await readPaces(services, store.id, span.to);
   for (let start = from; start <= span.to; start = addDays(start, DAYS_AT_ONCE)) {
     const end = addDays(start, DAYS_AT_ONCE - 1);
     await workOut(
       services,
       store,
       { from: start, to: end < span.to ? end : span.to },
-      { till, paceOf },
+      { till, paces },
     );
   }
   await flagLowDays(services, store.id, from);
@@ -59,7 +60,7 @@ async function workOut(
   services: Services,
   store: Store,
   range: DayRange,
-  { till, paceOf }: { till: Map<Day, TillDay>; paceOf: Awaited<ReturnType<typeof paces>> },
+  { till, paces }: { till: Map<Day, TillDay>; paces: Paces },
 ): Promise<void> {
   const storeId = store.id;
   const dates = eachDay(range);
@@ -78,7 +79,7 @@ async function workOut(
   const products = (await productFacts(services, storeId, range)).flatMap((facts) => {
     const { date, productId } = facts;
     const hours = hoursOn.get(date);
-    const pace = paceOf(productId) ?? (hours ? evenPace(hours) : null);
+    const pace = paces.ofProduct(productId) ?? (hours ? evenPace(hours) : null);
     return (
       productDay(facts, {
         zone: store.timezone,

@@ -1,6 +1,7 @@
 import type { Day, DayRange } from "@daybake/core/days";
 import { sql } from "kysely";
 import type { Services } from "../../platform/services.ts";
+import { ordersRungUp } from "../sheets/planning/orders.ts";
 
 export interface TillSales {
   date: Day;
@@ -22,14 +23,7 @@ export async function tillSales(
       select * from daily_sales where store_id = ${storeId} and date between ${from} and ${to}
     ), reported as (
       select date, max(last_sale_minute) as last_sale_minute from sales group by date
-    ), ordered as (
-      select date, product_id, sum(quantity) as units
-      from reported, orders join order_lines on order_id = orders.id
-      where store_id = ${storeId} and through_till
-        and date between first_date and coalesce(last_date, date)
-        and extract(dow from date) = any(weekdays)
-      group by date, product_id
-    )
+    ), ordered as (${ordersRungUp(storeId, { from, to })})
     select reported.date, items.product_id, reported.last_sale_minute,
       greatest(
         coalesce(sum(sales.quantity * multiplier), 0) - coalesce(max(ordered.units), 0), 0

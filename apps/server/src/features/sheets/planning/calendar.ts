@@ -1,28 +1,12 @@
-import {
-  addDays,
-  type Day,
-  type DayRange,
-  daysBetween,
-  eachDay,
-  weekdayOf,
-} from "@daybake/core/days";
+import { type Day, type DayRange, daysBetween, eachDay, weekdayOf } from "@daybake/core/days";
 import { openMinutes } from "@daybake/core/times";
-import {
-  type CalendarDay,
-  evenPace,
-  type Hours,
-  type Pace,
-  paceOf,
-  shareWithin,
-  tradePassed,
-} from "@daybake/planner";
+import { type CalendarDay, evenPace, type Hours, shareWithin, tradePassed } from "@daybake/planner";
 import { sql } from "kysely";
 import type { Store } from "../../../platform/database/tables/stores.ts";
 import type { Services } from "../../../platform/services.ts";
+import { readPaces } from "../../figures/paces.ts";
 import { openDays } from "../../stores/open-days.ts";
 import { publicHolidays } from "./holidays.ts";
-
-const PACE_DAYS = 28;
 
 /** Assumed of a store that has neither hours nor times of sale. */
 const USUAL_HOURS: Hours = { opens: 7 * 60, closes: 18 * 60 };
@@ -32,19 +16,6 @@ export interface PlannerCalendar {
   days: CalendarDay[];
   /** The share of a day's trade that had passed at a minute of it. */
   tradePassedAt(this: void, index: number, minute: number): number;
-}
-
-async function storePace({ db }: Services, storeId: string, last: Day): Promise<Pace | null> {
-  const { rows } = await sql<{ hour: number; units: number }>`
-    select hour - 1 as hour, sum(units) as units
-    from daily_sales, unnest(by_hour) with ordinality as hours (units, hour)
-    where store_id = ${storeId} and date between ${addDays(last, 1 - PACE_DAYS)} and ${last}
-    group by hour`.execute(db);
-  return paceOf(
-    rows.flatMap(({ hour, units }) =>
-      [0, 15, 30, 45].map((minute) => ({ minute: hour * 60 + minute, units: units / 4 })),
-    ),
-  );
 }
 
 export function eventsIn({ db }: Services, storeId: string, { from, to }: DayRange) {
@@ -99,7 +70,7 @@ export async function plannerCalendar(
     .execute();
   const { rows: events } = await eventsIn(services, storeId, range);
   const holidays = await publicHolidays(store, range);
-  const pace = await storePace(services, storeId, lastReported);
+  const { ofStore: pace } = await readPaces(services, storeId, lastReported);
 
   const hoursOn = new Map(
     open.map(({ date, opensAt, closesAt }) => {

@@ -1,5 +1,5 @@
 import type { Day, DayRange } from "@daybake/core/days";
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import type { Services } from "../../../platform/services.ts";
 
 export interface OrderDue {
@@ -9,20 +9,33 @@ export interface OrderDue {
   quantity: number;
 }
 
-/** What each customer has ordered of each product, day by day. */
-export async function ordersDue(
-  { db }: Services,
-  storeId: string,
-  { from, to }: DayRange,
-): Promise<OrderDue[]> {
-  const { rows } = await sql<OrderDue>`
-    select date, product_id, customer, quantity
+/** A row for each line of an order and each day of `range` on which it is due. */
+function linesDue(storeId: string, { from, to }: DayRange): RawBuilder<unknown> {
+  return sql`
+    select date, order_id, customer, through_till, product_id, quantity
     from (
       select ${from}::date + n as date from generate_series(0, ${to}::date - ${from}::date) n
     ) days, orders join order_lines on order_id = orders.id
     where store_id = ${storeId}
       and date between first_date and coalesce(last_date, date)
-      and extract(dow from date) = any(weekdays)
-    order by customer, orders.id`.execute(db);
+      and extract(dow from date) = any(weekdays)`;
+}
+
+/** What each customer has ordered of each product, day by day. */
+export async function ordersDue(
+  { db }: Services,
+  storeId: string,
+  range: DayRange,
+): Promise<OrderDue[]> {
+  const { rows } = await sql<OrderDue>`
+    select date, product_id, customer, quantity from (${linesDue(storeId, range)}) due
+    order by customer, order_id, product_id`.execute(db);
   return rows;
+}
+
+/** The query `(date, product_id, units)`: the part of the till's sales that was orders. */
+export function ordersRungUp(storeId: string, range: DayRange): RawBuilder<unknown> {
+  return sql`
+    select date, product_id, sum(quantity) as units from (${linesDue(storeId, range)}) due
+    where through_till group by date, product_id`;
 }
