@@ -7,6 +7,7 @@ import { findDueSheets, sheetJob } from "./features/sheets/sheet-job.ts";
 import { mailCode } from "./features/sign-in/request-code.ts";
 import { warnOfSupportDeadlines } from "./features/support/operator.ts";
 import { prune } from "./features/upkeep/prune.ts";
+import { fetchWeather } from "./features/weather/fetch-weather.ts";
 import type { Job } from "./platform/jobs.ts";
 import { deliverMail } from "./platform/mail/outbox.ts";
 
@@ -24,4 +25,5 @@ export const JOBS: Job[] = [
   importUpload,
   sweepUploads,
   followHours,
+  fetchWeather,
 ];

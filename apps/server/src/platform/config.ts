@@ -29,7 +29,20 @@ const settings = yup.object({
   MAIL_FROM: setting("MAIL_FROM").when("SMTP_URL", ([url], from) => {
     return url ? from.required("MAIL_FROM is required with SMTP_URL.") : from;
   }),
-  OPERATOR_EMAIL: email().label("OPERATOR_EMAIL"),
+  OPERATOR_EMAIL: email()
+    .label("OPERATOR_EMAIL")
+    .when("WEATHER", ([weather], contact) => {
+      const message = "MET Norway asks who is calling, so OPERATOR_EMAIL is required with it.";
+      return weather === "met-norway" ? contact.required(message) : contact;
+    }),
+  WEATHER: choice("WEATHER", ["climate", "met-norway", "open-meteo"]).default("climate"),
+  WEATHER_URL: address("WEATHER_URL", "https", "http"),
+  WEATHER_KEY: setting("WEATHER_KEY").when(["WEATHER", "WEATHER_URL"], ([weather, url], key) => {
+    const message =
+      "Open-Meteo is not free for commercial use. Set WEATHER_KEY, or WEATHER_URL for your own server.";
+    return weather === "open-meteo" && !url ? key.required(message) : key;
+  }),
+  SQUARE_URL: address("SQUARE_URL", "https", "http"),
 });
 
 export type Config = yup.InferType<typeof settings>;

@@ -12,6 +12,8 @@ import sheets from "./migrations/0007-sheets.ts";
 import kitchen from "./migrations/0008-kitchen.ts";
 import figures from "./migrations/0009-figures.ts";
 import photos from "./migrations/0010-photos.ts";
+import tillLinks from "./migrations/0011-till-links.ts";
+import weather from "./migrations/0012-weather.ts";
 
 export const MIGRATIONS: Record<string, string> = {
   "0001-stores": stores,
@@ -24,6 +26,8 @@ export const MIGRATIONS: Record<string, string> = {
   "0008-kitchen": kitchen,
   "0009-figures": figures,
   "0010-photos": photos,
+  "0011-till-links": tillLinks,
+  "0012-weather": weather,
 };
 
 export const LATEST_MIGRATION = Object.keys(MIGRATIONS).toSorted().at(-1) ?? "";

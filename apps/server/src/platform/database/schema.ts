@@ -8,6 +8,8 @@ import type { PhotoTables } from "./tables/photos.ts";
 import type { SalesTables } from "./tables/sales.ts";
 import type { SheetTables } from "./tables/sheets.ts";
 import type { StoreTables } from "./tables/stores.ts";
+import type { TillLinkTables } from "./tables/till-links.ts";
+import type { WeatherTables } from "./tables/weather.ts";
 
 export interface Schema
   extends
@@ -16,6 +18,8 @@ export interface Schema
     MailTables,
     MenuTables,
     SalesTables,
+    TillLinkTables,
+    WeatherTables,
     CalendarTables,
     SheetTables,
     KitchenTables,

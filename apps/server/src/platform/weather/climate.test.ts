@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { climateAt, weatherSummary } from "./climate.ts";
+import { climateAt, climateSummary } from "./climate.ts";
 
 test("a place's months follow its own hemisphere", () => {
   const july = (place) => climateAt(place, 7).temp - climateAt(place, 1).temp;
@@ -8,8 +8,8 @@ test("a place's months follow its own hemisphere", () => {
 });
 
 test("the summary says that it is typical, and says so when there is none", () => {
-  expect(weatherSummary({ lat: 51.45, lon: -2.59 }, "2027-10-05")).toMatch(
+  expect(climateSummary({ lat: 51.45, lon: -2.59 }, "2027-10-05")).toMatch(
     /^Typical for October: 1[0-2] °C, often rainy$/,
   );
-  expect(weatherSummary({ lat: -45, lon: -130 }, "2027-10-05")).toBe("Weather unavailable.");
+  expect(climateSummary({ lat: -45, lon: -130 }, "2027-10-05")).toBe("Weather unavailable.");
 });

@@ -34,7 +34,7 @@ export function climateAt({ lat, lon }: Place, month: number): Climate | undefin
 }
 
 /** Says that it is typical, since it is no forecast. */
-export function weatherSummary(place: Place, date: Day): string {
+export function climateSummary(place: Place, date: Day): string {
   const climate = climateAt(place, Number(date.slice(5, 7)));
   if (!climate) return "Weather unavailable.";
   return `Typical for ${monthName.format(new Date(date))}: ${Math.round(climate.temp)} °C, ${RAIN_WORDS[climate.main]}`;

@@ -7,8 +7,8 @@ import type { Product } from "../../../platform/database/tables/menu.ts";
 import type { Why } from "../../../platform/database/tables/sheets.ts";
 import type { Store } from "../../../platform/database/tables/stores.ts";
 import type { Services } from "../../../platform/services.ts";
-import { weatherSummary } from "../../../platform/weather/climate.ts";
 import { carriedStock } from "../../kitchen/carried-stock.ts";
+import { weatherSummary } from "../../weather/known-weather.ts";
 import { type OrderDue, ordersDue } from "./orders.ts";
 import { type PlannerInput, plannerInput } from "./planner-input.ts";
 
@@ -118,7 +118,7 @@ export async function planSheets(
       date,
       closed,
       hasMenu: input.products.some((product) => !product.retired),
-      weatherSummary: weatherSummary(store, date),
+      weatherSummary: weatherSummary(store, date, input.weather),
       basis: hash("sha1", JSON.stringify(told), "base64url"),
       lines: closed ? [] : linesOf(input, plan, due),
     };

@@ -12,6 +12,7 @@ import { todayAt } from "../../../platform/clock.ts";
 import type { Product } from "../../../platform/database/tables/menu.ts";
 import type { Store } from "../../../platform/database/tables/stores.ts";
 import type { Services } from "../../../platform/services.ts";
+import { type KnownWeather, knownWeather } from "../../weather/known-weather.ts";
 import { plannerCalendar } from "./calendar.ts";
 
 /** Older sales teach nothing, and one mistyped year must not make every plan slow. */
@@ -25,6 +26,7 @@ export interface PlannerInput extends PlannerStore {
   products: Product[];
   /** The last day of the history, or null without one. */
   lastReported: Day | null;
+  weather: KnownWeather;
 }
 
 /** Days are counted from the oldest day that is read. */
@@ -109,6 +111,10 @@ export async function plannerInput(
     span,
     lastReported ?? addDays(firstDay, -1),
   );
+  const weather = await knownWeather(services, store.id, span);
+  for (const { date, temperature, rain } of weather.values()) {
+    Object.assign(calendar.days[daysBetween(firstDay, date)] ?? {}, { temperature, rain });
+  }
   const dates = eachDay(span).map((date) => ({
     weekday: weekdayOf(date),
     monthDay: date.slice(5),
@@ -139,5 +145,5 @@ export async function plannerInput(
 
   const models = new Set(products.map((product) => product.sellsLikeId));
   const items = products.filter(({ id, retired }) => !retired || models.has(id)).map(itemOf);
-  return { firstDay, calendar: calendar.days, items, products, lastReported };
+  return { firstDay, calendar: calendar.days, items, products, lastReported, weather };
 }
