@@ -1,8 +1,9 @@
 export { memo } from "./cells/memo.ts";
 export { itemKey, nameList, tidyText, wordKey } from "./cells/names.ts";
 export { decimalMarkOf, parseNumber } from "./cells/numbers.ts";
+export { isoMomentReader } from "./cells/zone-labels.ts";
 export { type DailyTotal, DailyTotals, exactSum } from "./daily-totals.ts";
-export { Items, type SoldItem } from "./items.ts";
+export { Items, nameWithVariant, type SoldItem } from "./items.ts";
 export {
   describeUnread,
   type Reading,

@@ -1,7 +1,14 @@
 import { Refusal } from "@daybake/core/refusal";
 import { memo } from "./cells/memo.ts";
 import { itemKey, tidyText } from "./cells/names.ts";
-import { MAX_ITEMS, type SaleLine } from "./sale-line.ts";
+import { isUnset } from "./layout/marks.ts";
+import { MAX_ITEM_NAME, MAX_ITEMS, type SaleLine } from "./sale-line.ts";
+
+/** An item's name as every source gives it, so that a till's export and its API agree. */
+export function nameWithVariant(name: string, variant: string): string {
+  const whole = isUnset(variant) || variant === name ? name : `${name} (${variant})`;
+  return whole.slice(0, MAX_ITEM_NAME).toWellFormed();
+}
 
 export interface SoldItem {
   /** Its place in `Items.all`. */

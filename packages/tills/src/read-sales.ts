@@ -130,7 +130,10 @@ export async function readSales(bytes: Uint8Array, options: ReadOptions): Promis
     const cause = first ? ` Line ${first.line}: ${first.reason}` : "";
     throw new Refusal("invalid", `No sales could be read from this file.${cause}`);
   }
-  if (locations.leftOut > 0) note(`${locations.leftOut} rows of other locations were left out.`);
+  if (locations.leftOut > 0) note(`Rows of other locations left out: ${locations.leftOut}.`);
+  if (locations.addedTogether.length > 0) {
+    note(`These locations were added together: ${locations.addedTogether.join(", ")}.`);
+  }
   for (const sheet of sheets) {
     if (!tables.some((table) => table.sheet === sheet))
       note(`The sheet "${sheet.name}" was not read.`);
@@ -155,6 +158,9 @@ function rowReader(context: RowContext, locations: Locations, table: SalesTable)
       // In a text file, a separator inside a cell has pushed the later cells along.
       if (cells.length > width && !table.sheet.isWorksheet && !isBlank(cells.slice(width))) {
         throw new Unreadable("It has more cells than the header.");
+      }
+      if (cells.length <= (layout.pricing?.column ?? -1) && !table.sheet.isWorksheet) {
+        throw new Unreadable("It ends before its price.");
       }
       fillOrder?.(cells);
       const { location, date } = layout.columns;

@@ -1,16 +1,10 @@
 import { basename } from "node:path";
-import { parse } from "@daybake/core/fields";
 import { toMajorUnits } from "@daybake/core/money";
 import { Refusal } from "@daybake/core/refusal";
-import {
-  COLUMN_ROLES,
-  type FileAnswers,
-  fileAnswers,
-  FileNeedsAnswer,
-  type FileQuestion,
-} from "@daybake/core/till-files";
+import { ALL_LOCATIONS, type FileAnswers, FileNeedsAnswer } from "@daybake/core/till-files";
 import { DailyTotals, describeUnread, exactSum, type Reading, readSales } from "@daybake/tills";
 import type { Command } from "commander";
+import { answersIn, flagAdvice, withAnswerFlags } from "./import-flags.ts";
 import { readInputFile } from "./input-file.ts";
 import { printJson, type Terminal } from "./terminal.ts";
 
@@ -35,19 +29,9 @@ export function register(program: Command, terminal: Terminal): void {
     .option("--dry-run", "only show what the file holds; needs no store")
     .option("--replace", "put the file's days in place of the sales already there")
     .option("--skip-unread", "import the other rows even if some cannot be read")
-    .option("--date-order <order>", "day-first or month-first, where no date settles it")
-    .option("--decimal-mark <mark>", "point or comma, where no number settles it")
-    .option("--location <name>", "the one to import from a file of several, or all")
-    .option("--sheet <name>", "the one sheet to read from a workbook")
-    .option("--shape <shape>", "lines, item-columns or date-columns");
-  for (const role of COLUMN_ROLES) {
-    command.option(`${columnFlag(role)} <name>`, "that column's header, or none");
-  }
-  command.option("--json", "print JSON").action(async (file: string, options: Options) => {
-    const columns = Object.fromEntries(
-      COLUMN_ROLES.map((role) => [role, options[`${role}Column`]]),
-    );
-    const answers = parse(fileAnswers, { ...options, columns });
+    .option("--json", "print JSON");
+  withAnswerFlags(command).action(async (file: string, options: Options) => {
+    const answers = answersIn(options);
     try {
       if (options.store) await importInto(options.store, terminal, file, answers, options);
       else if (options.dryRun) await dryRun(terminal, file, answers, options);
@@ -59,29 +43,6 @@ export function register(program: Command, terminal: Terminal): void {
   });
 }
 
-function columnFlag(role: string): string {
-  return `--${role.replace(/[A-Z]/, (capital) => `-${capital.toLowerCase()}`)}-column`;
-}
-
-function flagAdvice(question: FileQuestion): string {
-  switch (question.kind) {
-    case "dateOrder":
-      return "Pass --date-order day-first or --date-order month-first.";
-    case "decimalMark":
-      return "Pass --decimal-mark point or --decimal-mark comma.";
-    case "location":
-      return "Pass --location NAME, or --location all.";
-    case "columns": {
-      const flags = question.unclear.map((role) => `${columnFlag(role)} NAME`).join(" and ");
-      const hasNoItem = question.unclear.includes("item");
-      const other = hasNoItem
-        ? "If each column is an item, pass --shape item-columns."
-        : "If each row is one piece, pass --quantity-column none.";
-      return question.unclear.join() === "date" ? `Pass ${flags}.` : `Pass ${flags}. ${other}`;
-    }
-  }
-}
-
 async function dryRun(
   terminal: Terminal,
   file: string,
@@ -90,7 +51,8 @@ async function dryRun(
 ): Promise<void> {
   const sums = new DailyTotals();
   const reading = await readSales(await readInputFile(terminal, file), {
-    answers,
+    // With no store, there is no location to prefer.
+    answers: { ...answers, location: answers.location ?? ALL_LOCATIONS },
     onLine: sums.add,
   });
   const totals = sums.list();

@@ -15,8 +15,8 @@ export interface Clock {
 export interface DateReadings extends Record<DateOrder, Day> {
   /** The order that this spelling proves its file to use. */
   proves?: DateOrder;
-  /** The order that this spelling always has: nobody writes month.day.year. */
-  custom?: DateOrder;
+  /** No locale writes month.day.year, so from a till such a date is day first. A person may. */
+  hasDots?: boolean;
   clock: Clock | null;
 }
 
@@ -81,7 +81,7 @@ export function parseDate(cell: string): DateReadings | null {
   };
   if (parts.isFixed) return readings;
   if (!dayFirst || !monthFirst) readings.proves = dayFirst ? "day-first" : "month-first";
-  if (parts.hasDots) readings.custom = "day-first";
+  readings.hasDots = parts.hasDots;
   return readings;
 }
 
@@ -108,7 +108,7 @@ function dateParts(text: string): DateParts | null {
   if (!isYearFirst && !/^(\d\d){1,2}$/.test(figures.at(-1) ?? "")) return null;
 
   const words = (text.match(/\p{L}+/gu) ?? []).filter((word) => {
-    return !/^(st|nd|rd|th|er|de|of|r|г|[年月日년월일火水木金土])$/i.test(word);
+    return !/^(st|nd|rd|th|er|de|den|of|r|г|[年月日년월일火水木金土])$/i.test(word);
   });
   if (figures.length === 3) {
     if (!words.every(isWeekdayName)) return null;

@@ -18,7 +18,7 @@ export function itemKey(name: string): string {
     .normalize("NFKC")
     .replace(/[‐-―]/g, "-")
     .toLowerCase()
-    .replace(/(?<=\p{L})\.$/u, "");
+    .replace(/(?<=\p{L})\.(?=$| \()/u, "");
 }
 
 /** Only a keyword's letters and digits, so that `Unit price` is `unit_price` and `UnitPrice`. */

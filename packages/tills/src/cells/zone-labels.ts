@@ -2,8 +2,9 @@ import { addDays, type Day, dayNumber } from "@daybake/core/days";
 import { minutesOf, timeFromMinutes } from "@daybake/core/times";
 import { instantOf, isZone, localMoment } from "@daybake/core/zones";
 import railsZones from "rails-timezone";
+import type { SaleLine } from "../sale-line.ts";
 import { memo } from "./memo.ts";
-import { SECONDS_PER_DAY } from "./moments.ts";
+import { parseDate, SECONDS_PER_DAY } from "./moments.ts";
 import { nameList } from "./names.ts";
 
 // Hours from UTC, for the abbreviations that tills print. IST has three meanings and is left out.
@@ -31,6 +32,8 @@ export interface Moment {
   seconds: number;
 }
 
+const ISO_MOMENT = /^\d{4}-\d\d-\d\d([T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?)?$/;
+
 /** Clocks change on the quarter hour at the finest, so one look-up serves a quarter's sales. */
 const QUARTER = 900;
 
@@ -52,5 +55,19 @@ export function zoneMover(zone: string): (moment: Moment, from: number | string)
     const moved = seconds + shiftAt(`${date} ${Math.floor(seconds / QUARTER)} ${from}`);
     const days = Math.floor(moved / SECONDS_PER_DAY);
     return { date: days ? addDays(date, days) : date, seconds: moved - days * SECONDS_PER_DAY };
+  };
+}
+
+/** Reads ISO 8601: a date alone, a time on `zone`'s clock, or one with an offset, which is moved. */
+export function isoMomentReader(
+  zone: string,
+): (text: string) => Pick<SaleLine, "date" | "seconds"> | null {
+  const move = zoneMover(zone);
+  return (text) => {
+    const readings = ISO_MOMENT.test(text) ? parseDate(text) : null;
+    if (!readings) return null;
+    const { clock, "day-first": date } = readings;
+    if (!clock) return { date, seconds: null };
+    return move({ date, seconds: clock.seconds }, zoneLabelled(clock.zone ?? "") ?? zone);
   };
 }

@@ -1,6 +1,6 @@
 // The names that columns go by in any till's or owner's file, the surest first. Letter case,
 // accents, spaces and punctuation do not matter.
-import { nameList } from "../cells/names.ts";
+import { nameList, wordSet } from "../cells/names.ts";
 
 export const COLUMN_NAMES = {
   date: nameList(`date, sale date, sales date, date of sale, transaction date, order date,
@@ -32,6 +32,7 @@ export const COLUMN_NAMES = {
     descrizione, descrição, omschrijving, beschrijving, beskrivelse, beskrivning, kuvaus, opis,
     name, nom, nombre, nome, naam, navn, namn, nimi, nazwa, název, menu, product type, sku`),
   variant: nameList(`variant, variation, variant name, variation name, item variation,
+    variant title, product variant title,
     price point name, variante, variantti, wariant, nom du prix, nom du niveau de prix, 販売価格名`),
   category: nameList(`category, item category, product category, category name, menu category,
     product group, menu group, department, section, kategorie, warengruppe, catégorie, famille,
@@ -48,6 +49,9 @@ export const COLUMN_NAMES = {
     aantal, hoeveelheid, stuks, verkocht, antal, antall, mængde, mengde, kvantitet, solgt, sålda,
     määrä, kpl, ilość, liczba, množství, počet, mennyiség, cantitate, adet, miktar, jumlah,
     kuantitas, số lượng, количество, кол-во, ποσότητα, จำนวน, 数量, 個数, 販売数, 수량, 판매수량`),
+  /** Beside a quantity that still includes them. */
+  refunded: nameList(`items refunded, units refunded, quantity refunded, refunded quantity,
+    refund qty, items returned, quantity returned, returned quantity`),
   /** A line's total after discounts, by a name that says so. */
   netTotal: nameList(`net sales, final price, price (gross), total incl vat, total inc vat,
     total incl tax, line total, line amount, item total, net revenue, preis (brutto), endpreis,
@@ -103,9 +107,18 @@ export const COLUMN_NAMES = {
     ticket number, ticket no, ticket id, ticket, transaction number, transaction no, transaction,
     order id, order number, order no, invoice no, invoice number, bill no, transaktionsnummer,
     belegnummer, bonnummer, bon, numéro de ticket, numéro de reçu, n° ticket, número de recibo,
-    scontrino, kvitteringsnummer, kvittonummer, kuitin numero, 取引ID`),
+    id transazione, réf. transaction, scontrino, kvitteringsnummer, kvittonummer, kuitin numero, 取引ID`),
 };
 
-/** Words of a header that mark a column as neither an item nor a quantity. */
-export const OTHER_COLUMN =
-  /(^|\s)(id|no|nr|num|number|index|unnamed|row|code|plu|ean|barcode|year|month|week|weekday|weekend|day|hour|minute|quarter|season|period|daypart|temp|temperature|weather|rain|holiday|notes?|comments?|remarks?|place|total|totals|sum|customers?|guests?|transactions|orders|table|register|cashier|staff|cash|card|tips?|tax|vat|fees?|cost|profit|margin|refunds?|waste|age|rating|jahr|monat|woche|kw|wochentag|wetter|notiz|bemerkung|gesamt|summe|année|mois|semaine|jour|météo|año|mes|semana|día|notas?)(\s|$)|nummer$/;
+/** Words that mark a column as neither an item nor a quantity, wherever in its header they stand. */
+export const ASIDE_WORDS = wordSet(`id, no, nr, num, number, index, unnamed, row, code, plu, ean,
+  barcode, daypart, temp, temperature, weather, note, notes, comment, comments, remark, remarks,
+  place, total, totals, sum, customer, customers, guest, guests, transactions, orders, register,
+  cashier, staff, cash, card, tip, tips, tax, vat, fee, fees, cost, profit, margin, refund,
+  refunds, refunded, waste, age, rating, revenue, takings, turnover, wetter, notiz, bemerkung,
+  gesamt, summe, umsatz, météo, nota, notas`);
+
+/** These do so only with no other word: `Day of week` is no item, but `Soup of the day` is one. */
+export const LONE_ASIDE_WORDS = wordSet(`year, month, week, weekday, weekend, day, hour, minute,
+  quarter, season, period, holiday, public, school, rain, mm, table, sales, is, of, the, jahr,
+  monat, woche, kw, wochentag, année, mois, semaine, jour, año, mes, semana, día, de, la`);

@@ -84,6 +84,7 @@ export function findLayout(header: Row, sample: Row[], answers: FileAnswers): La
   if (shape === "item-columns" ? grid.length === 0 : columns.item === undefined)
     unclear.push("item");
   if (shape === "lines" && columns.quantity === undefined && !till && !answers.columns?.quantity) {
+    if (holdsReceipts(header, profiles[columns.item ?? -1])) throw receiptsRefusal();
     const price = profiles[layout.pricing?.column ?? -1];
     const mayBeCount = price?.holdsCounts && COUNT_OR_MONEY.has(wordKey(price.label));
     const hasCounts = spare.some((one) => one.holdsCounts && !one.isSerial);
@@ -124,6 +125,8 @@ function assignColumns(
     if (found) columns[role] = found.column;
   }
 
+  if (/^net/i.test(profiles[columns.quantity ?? -1]?.label ?? "")) delete columns.refunded;
+
   // Dates and times are known by their look, so a lone column of them needs no known name.
   const lone = (test: (profile: ColumnProfile) => boolean): number | undefined => {
     const found = profiles.filter((one) => isFree(one) && !one.holdsNumbers && test(one));
@@ -158,11 +161,27 @@ function shapeOf(
   if (columns.item !== undefined) return "lines";
   const counted = spare.filter(({ holdsNumbers }) => holdsNumbers);
   // A column full of words is more likely the items, under a name that is not known.
-  const mayBeItems = spare.some((one) => one.holdsWords && one.values.length > sample.length / 2);
+  const hasWords = spare.some((one) => one.holdsWords && one.values.length > sample.length / 2);
+  const dates = new Set(sample.map(({ cells }) => cells[columns.date ?? -1]));
+  const isRowPerDay = dates.size === sample.length && sample.length > 1;
+  const mayBeItems = hasWords && !(isRowPerDay && counted.length > 2);
   const isGrid = counted.some(({ holdsCounts }) => holdsCounts) && !mayBeItems;
   return isGrid && (columns.quantity === undefined || counted.length > 2)
     ? "item-columns"
     : "lines";
+}
+
+/** A row per receipt, its items run together in one cell, as in `Latte, 2 x Scone`. */
+function holdsReceipts(header: Row, items: ColumnProfile | undefined): boolean {
+  if (columnsNamed(header.cells, ["Total collected"]).length > 0) return true;
+  const lists = items?.values.filter((value) => /(^|, ?)\d+ ?[x×] \p{L}/u.test(value)) ?? [];
+  return lists.length > (items?.values.length ?? 0) / 10;
+}
+
+function receiptsRefusal(): Refusal {
+  const cause = "This file has a row for each receipt, and Daybake needs one for each item sold.";
+  const advice = "In Square, export the item details; in Loyverse, the receipts by item.";
+  return new Refusal("invalid", `${cause} ${advice}`);
 }
 
 /** Daily totals whose quantities were not found, rather than single sales. */
@@ -185,9 +204,10 @@ export function foundColumns({ columns, pricing, labels }: Layout): FileAnswers[
 function columnsQuestion(layout: Layout, sample: Row[], unclear: ColumnRole[]): FileNeedsAnswer {
   const { labels } = layout;
   const wanted = new Intl.ListFormat("en").format(unclear.map((role) => `the ${role}`));
+  const needed = unclear.includes("date") ? " Each row needs a day, a month and a year." : "";
   return new FileNeedsAnswer({
     kind: "columns",
-    message: `It is not clear which column holds ${wanted}. The columns are: ${labels.slice(0, 50).join(", ")}.`,
+    message: `It is not clear which column holds ${wanted}.${needed}`,
     header: labels,
     rows: sample.slice(0, SHOWN_ROWS).map(({ cells }) => {
       return labels.map((_, column) => tidyText(cells[column] ?? "").slice(0, 100));

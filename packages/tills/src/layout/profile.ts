@@ -1,9 +1,9 @@
 import { parseDate, parseTime } from "../cells/moments.ts";
 import { isWeekdayName } from "../cells/month-names.ts";
-import { tidyText } from "../cells/names.ts";
+import { tidyText, wordKey } from "../cells/names.ts";
 import { numberReadings } from "../cells/numbers.ts";
 import type { Row } from "../table/sheet.ts";
-import { OTHER_COLUMN } from "./column-names.ts";
+import { ASIDE_WORDS, LONE_ASIDE_WORDS } from "./column-names.ts";
 
 /** What a column's first values look like. Names decide its role; this only checks and asks. */
 export class ColumnProfile {
@@ -67,7 +67,13 @@ export class ColumnProfile {
 
   /** Named as something that is neither an item nor a quantity, such as `Week` or `Customer ID`. */
   get isAside(): boolean {
-    const words = this.label.replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2").replace(/[^\p{L}]+/gu, " ");
-    return !this.isNamed || OTHER_COLUMN.test(words.trim().toLowerCase());
+    const words = (this.label.match(/\p{Lu}+(?!\p{Ll})|\p{Lu}?[^\P{L}\p{Lu}]+/gu) ?? []).map(
+      wordKey,
+    );
+    return (
+      !this.isNamed ||
+      words.some((word) => ASIDE_WORDS.has(word) || word.endsWith("nummer")) ||
+      (words.length > 0 && words.every((word) => LONE_ASIDE_WORDS.has(word)))
+    );
   }
 }

@@ -1,4 +1,3 @@
-import { nameList } from "../cells/names.ts";
 import type { COLUMN_NAMES } from "./column-names.ts";
 
 export type Role = keyof typeof COLUMN_NAMES | "code" | "orderDiscount" | "orderRefund";
@@ -16,7 +15,7 @@ export interface Till {
   hasOrderRows?: true;
   /** An empty quantity is one piece: only goods sold by weight have one. */
   omitsQuantity?: true;
-  /** Its totals leave tax out even where menu prices include it, as outside North America. */
+  /** Its net totals leave out even a tax that menu prices include, as they do outside America. */
   takesTaxOut?: true;
 }
 
@@ -35,8 +34,9 @@ export const TILLS: Till[] = [
   },
   {
     name: "Toast",
-    knownBy: ["Menu Item, Order Date, Net Price", "Menu Item, Sent Date, Void?"],
+    knownBy: ["Menu Item, Order Date, Net Price", "Sent Date, Void?"],
     columns: {
+      item: ["Menu Item"],
       date: ["Order Date", "Sent Date"],
       netTotal: ["Net Price"],
       category: ["Menu Group", "Sales Category"],
@@ -64,8 +64,16 @@ export const TILLS: Till[] = [
   },
   {
     name: "Zettle",
-    knownBy: nameList(`Final price, Endelig pris, Slutpris, Sluttpris, Endpreis, Eindprijs,
-      Lopullinen hinta`).map((total) => `Variant, ${total}`),
+    knownBy: [
+      "Variant, Final price",
+      "Variant, Endelig pris",
+      "Variant, Slutpris",
+      "Variant, Sluttpris",
+      "Variant, Eindprijs",
+      "Variante, Endpreis",
+      "Variante, Prix final",
+      "Variantti, Lopullinen hinta",
+    ],
   },
   {
     name: "SumUp",
@@ -74,6 +82,7 @@ export const TILLS: Till[] = [
       "Beschreibung, Preis (brutto), Preis (netto)",
       "Description, Prix (TTC), Prix (HT)",
       "Descripción, Precio (bruto), Precio (neto)",
+      "Beschrijving, Prijs (bruto), Prijs (netto)",
       "Descrizione, Prezzo (lordo), Prezzo (netto)",
     ],
   },

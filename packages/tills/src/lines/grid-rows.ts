@@ -15,7 +15,7 @@ export function gridRows(context: RowContext): RowReader {
   const { layout, spelling, emit } = context;
   const { columns, header, grid } = layout;
   const readWhen = whenReader(context);
-  const readName = nameReader();
+  const readName = nameReader(context);
   const hasItemsAcross = layout.shape === "item-columns";
 
   function read(cells: string[]): void {

@@ -6,6 +6,7 @@ const MAX_LISTED = 100;
 
 /** Lets through the rows of the chosen location, and asks where a file has several. */
 export class Locations {
+  private readonly asked: string | undefined;
   private readonly chosen: string | undefined;
   private readonly names = new Map<string, string>();
   /** Rows of other locations. */
@@ -24,6 +25,7 @@ export class Locations {
   });
 
   constructor(chosen: string | undefined) {
+    this.asked = chosen;
     this.chosen = chosen ? itemKey(chosen) : undefined;
   }
 
@@ -35,12 +37,17 @@ export class Locations {
     return false;
   }
 
+  /** Where a file has several and all of them were let through. */
+  get addedTogether(): string[] {
+    return this.chosen === ALL_LOCATIONS && this.names.size > 1 ? [...this.names.values()] : [];
+  }
+
   /** Call once every row has been seen. Rows that name no location are not one of their own. */
   check(): void {
     const locations = [...this.names.values()];
     const isSettled = this.chosen ? this.names.has(this.chosen) : locations.length < 2;
     if (isSettled || this.chosen === ALL_LOCATIONS || locations.length + this.leftOut === 0) return;
-    const cause = this.chosen ? `no sales for "${this.chosen}"` : "sales of several locations";
+    const cause = this.asked ? `no sales for "${this.asked}"` : "sales of several locations";
     const message = `This file has ${cause}. Its locations are: ${locations.join(", ") || "none"}.`;
     throw new FileNeedsAnswer({ kind: "location", message, locations });
   }

@@ -65,16 +65,19 @@ export function whenReader(context: RowContext): (dateCell: string, cells: strin
   };
 }
 
-export function nameReader(): (cell: string) => string {
+export function nameReader({ note }: RowContext): (cell: string) => string {
   return memo((cell) => {
     const name = tidyText(cell);
+    if (name.includes("\ufffd")) {
+      note(`A letter of ${quoted(name)} is unreadable. Save the file as UTF-8 to keep it.`);
+    }
     if (name.length <= MAX_ITEM_NAME) return name;
     throw new Unreadable(`A name has more than ${MAX_ITEM_NAME} characters.`);
   });
 }
 
 export function readQuantity(spelling: Spelling, cell: string): number | null {
-  const quantity = spelling.number(cell, "quantity");
+  const quantity = cell === "" ? null : spelling.number(cell, "quantity");
   if (quantity === null || Math.abs(quantity) <= MAX_QUANTITY) return quantity;
   throw new Unreadable(`The quantity ${quoted(cell)} is too large to be a sale.`);
 }

@@ -2,7 +2,8 @@
 import { memo } from "../cells/memo.ts";
 import { zoneLabelled } from "../cells/zone-labels.ts";
 import { isTotalsLabel, isUnset, type Mark, markOf, saysYes } from "../layout/marks.ts";
-import { MAX_ITEM_NAME, MAX_REVENUE, type SaleLine } from "../sale-line.ts";
+import { nameWithVariant } from "../items.ts";
+import { MAX_REVENUE, type SaleLine } from "../sale-line.ts";
 import {
   cellAt,
   nameReader,
@@ -23,7 +24,7 @@ export function saleRows(context: RowContext): RowReader {
   const readItem = itemReader(context);
   const readMark = markReader(context);
   const readRevenue = revenueReader(context);
-  const readName = nameReader();
+  const readName = nameReader(context);
   const readLabel = memo((cell) => (isUnset(readName(cell)) ? undefined : readName(cell)));
 
   function read(cells: string[]): void {
@@ -36,7 +37,8 @@ export function saleRows(context: RowContext): RowReader {
     const isCounted = quantity !== null;
     const mayOmit = columns.quantity === undefined || till?.omitsQuantity || mark !== "sale";
     if (!isCounted && !mayOmit) throw new Unreadable("It has no quantity.");
-    quantity ??= 1;
+    const refunded = readQuantity(spelling, cellAt(cells, columns.refunded));
+    quantity = (quantity ?? 1) - Math.abs(refunded ?? 0);
     let revenue = readRevenue(cells, quantity);
 
     // Tills disagree on which of a refund's figures carries the minus.
@@ -59,14 +61,16 @@ export function saleRows(context: RowContext): RowReader {
   return { read };
 }
 
-function itemReader({ layout }: RowContext): (cells: string[], isOneSale: boolean) => string {
-  const readName = nameReader();
+function itemReader(context: RowContext): (cells: string[], isOneSale: boolean) => string {
+  const { layout } = context;
+  const readName = nameReader(context);
   const isTotals = memo(isTotalsLabel);
   const readVariant = memo((cell) => (isUnset(readName(cell)) ? "" : readName(cell)));
+  const withVariant = memo((name) => memo((variant) => nameWithVariant(name, variant)));
   return (cells, isOneSale) => {
     const name = readName(cellAt(cells, layout.columns.item));
     const variant = readVariant(cellAt(cells, layout.columns.variant));
-    if (name && variant && variant !== name) return `${name} (${variant})`.slice(0, MAX_ITEM_NAME);
+    if (name && variant) return withVariant(name)(variant);
     // Without a time or a receipt, such a row is as likely a day's subtotal as a sale.
     if (!isOneSale && (isTotals(name) || !(name || variant)))
       throw new Unreadable("It has no item.");

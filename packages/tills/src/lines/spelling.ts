@@ -75,8 +75,7 @@ export class Spelling {
       this.dateOrder =
         (await this.proof(dateCells, (cell) => this.date(cell)?.proves)) ??
         answers.dateOrder ??
-        this.date(value)?.custom ??
-        layout.till?.dateOrder;
+        (layout.till && this.date(value)?.hasDots ? "day-first" : layout.till?.dateOrder);
       if (this.dateOrder) return;
       const cause = "could be day first or month first, and no date in the file settles it";
       const message = `The date ${quoted(value)} on line ${line} ${cause}.`;

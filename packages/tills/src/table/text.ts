@@ -1,4 +1,3 @@
-import { isAscii } from "node:buffer";
 import { Refusal } from "@daybake/core/refusal";
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
@@ -6,18 +5,16 @@ import { chardet } from "jschardet";
 /** Small enough that a chunk's rows are garbage before the collector has to move them. */
 const CHUNK_BYTES = 64 * 1024;
 
+/** Each megabyte holds up other requests for some 40 ms. */
+const SAMPLE_BYTES = 1024 * 1024;
+
 // Left open, the choice strays to rare code pages on a file that is nearly all digits.
 const ENCODINGS = ["utf-8", "utf-16", "utf-16-le", "utf-16-be", "cp1252", "cp932"];
 
 export function encodingOf(bytes: Uint8Array): string {
-  // Plain ASCII says nothing about the encoding, so the sample starts where it ends.
-  let start = 0;
-  while (start < bytes.length && isAscii(bytes.subarray(start, start + CHUNK_BYTES))) {
-    start += CHUNK_BYTES;
-  }
-  const { encoding } = chardet.detect(bytes.subarray(start < bytes.length ? start : 0), {
+  const { encoding } = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
-    maxBytes: CHUNK_BYTES + 4,
+    maxBytes: SAMPLE_BYTES,
   });
   if (encoding === null) {
     throw new Refusal("invalid", "This is not a CSV, TSV or xlsx file. Save it as one of those.");
