@@ -31,7 +31,7 @@ export function* textChunks(
   let endedInReturn = false;
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
     const end = Math.min(start + CHUNK_BYTES, bytes.length);
-    let text = decoder.write(bytes.subarray(start, end));
+    let text = decoder.write(Buffer.from(bytes.subarray(start, end)));
     if (end === bytes.length) text += decoder.end() ?? "";
     if (endedInReturn && text.startsWith("\n")) text = text.slice(1);
     endedInReturn = text.endsWith("\r");
