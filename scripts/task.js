@@ -4,8 +4,12 @@ import { launch } from "../bin/launcher/node.js";
 
 /** @type {Record<string, (args: string[]) => unknown>} */
 const tasks = {
-  format: (args) => run("oxfmt", args),
-  lint: (args) => {
+  format: async (args) => {
+    (await import("./package-dependencies.js")).copyDependencies();
+    run("oxfmt", args);
+  },
+  lint: async (args) => {
+    (await import("./package-dependencies.js")).checkDependencies();
     run("oxfmt", ["--check", ...args]);
     run("oxlint", ["--type-aware", "--deny-warnings", ...args]);
   },
@@ -19,6 +23,10 @@ const tasks = {
     run("expo", ["export", "--platform", "ios", "--platform", "android", ...output], {
       cwd: "apps/mobile",
     });
+  },
+  prepare: async () => {
+    await perform("build:web");
+    await (await import("./build-package.js")).buildPackage();
   },
   "test:unit": (args) => run("vitest", ["run", ...args]),
   "test:native": (args) => run("jest", args, { cwd: "apps/mobile" }),

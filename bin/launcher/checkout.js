@@ -49,6 +49,8 @@ export function installDependencies() {
   unlessFresh("node_modules/.daybake-installed", ["package-lock.json"], () => {
     console.error("Installing dependencies…");
     const verb = existsSync(join(root, "node_modules")) ? ["install", "--no-save"] : ["ci"];
-    run("npm", [...verb, "--include=dev", "--ignore-scripts"], { quiet: true });
+    // As `prepare`, this inherits the flags of the npm command that is packing or installing us.
+    const here = ["--prefix", root, "--no-global", "--no-dry-run", "--include=dev"];
+    run("npm", [...verb, ...here, "--ignore-scripts"], { quiet: true });
   });
 }

@@ -1,15 +1,43 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
-import { dirname } from "node:path";
+import { mkdir, open, readdir, rename, rm, statfs, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
 
 const UNFINISHED = ".part";
+
+/** No file may take a disk's last bytes: without room for its log, the database stops. */
+export const RESERVED_BYTES = 100 * 1024 * 1024;
+
+export async function freeBytes(path: string): Promise<number> {
+  const { bavail, bsize } = await statfs(path);
+  return bavail * bsize;
+}
+
+/** With the system's own code for it, so that a disk that is all but full counts as full. */
+async function requireRoom(folder: string): Promise<void> {
+  if ((await freeBytes(folder)) >= RESERVED_BYTES) return;
+  throw Object.assign(new Error(`The disk that holds ${folder} is full.`), { code: "ENOSPC" });
+}
 
 export function isUnfinished(path: string): boolean {
   return path.endsWith(UNFINISHED);
 }
 
 export async function makePrivateFolder(path: string): Promise<void> {
-  await mkdir(path, { recursive: true, mode: 0o700 });
+  const first = await mkdir(path, { recursive: true, mode: 0o700 });
+  for (let made = path; first && made.startsWith(first); made = dirname(made)) {
+    await flush(dirname(made));
+  }
+}
+
+/** Puts a file's content, or a folder's list of names, beyond the reach of a power cut. */
+export async function flush(path: string): Promise<void> {
+  await using file = await open(path);
+  await file.sync();
+}
+
+export async function flushTree(folder: string): Promise<void> {
+  for (const name of await readdir(folder, { recursive: true })) await flush(join(folder, name));
+  await flush(folder);
 }
 
 /**
@@ -23,13 +51,14 @@ export async function writeWhole(
 ): Promise<void> {
   const unfinished = `${path}.${randomUUID()}${UNFINISHED}`;
   try {
+    await requireRoom(dirname(path));
     await writeFile(unfinished, content, { mode: 0o600, flush: true });
+    await requireRoom(dirname(path));
     await place(unfinished, path);
   } finally {
     await rm(unfinished, { force: true });
   }
-  await using folder = await open(dirname(path));
-  await folder.sync();
+  await flush(dirname(path));
 }
 
 export function hasCode(error: unknown, ...codes: string[]): boolean {

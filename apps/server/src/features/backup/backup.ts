@@ -5,7 +5,7 @@ import { Refusal } from "@daybake/core/refusal";
 import { extract } from "tar";
 import type { Database } from "../../platform/database/connection.ts";
 import { LATEST_MIGRATION, migrate, MIGRATIONS } from "../../platform/database/migrate.ts";
-import { makePrivateFolder } from "../../platform/files.ts";
+import { flushTree, makePrivateFolder } from "../../platform/files.ts";
 import { SECRET_FILE } from "../../platform/secret.ts";
 import type { Services } from "../../platform/services.ts";
 import { PHOTO_FOLDERS } from "../photos/files.ts";
@@ -41,6 +41,7 @@ export async function restore(db: Database, dataFolder: string, path: string): P
       for (const file of FILES.filter((name) => existsSync(join(staging.path, name)))) {
         await cp(join(staging.path, file), join(dataFolder, file), { recursive: true });
       }
+      await flushTree(dataFolder);
     });
   await migrate(db);
 }

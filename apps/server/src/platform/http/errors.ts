@@ -1,6 +1,7 @@
 import { Refusal, type RefusalBody, type RefusalCode } from "@daybake/core/refusal";
 import type { Context } from "hono";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
+import { outageOf } from "../outages.ts";
 import type { BaseEnv } from "./router.ts";
 
 const STATUS: Record<RefusalCode, ContentfulStatusCode> = {
@@ -23,6 +24,8 @@ export function answerError(error: Error, c: Context<BaseEnv>): Response {
     return c.json(body, STATUS[error.code]);
   }
   c.var.services.log.error({ err: error }, "A request failed");
+  const outage = outageOf(error);
+  if (outage) return answerError(outage, c);
   const body: RefusalBody = { error: "Something went wrong on our side.", code: "internal" };
   return c.json(body, 500);
 }
