@@ -22,7 +22,7 @@ start() {
   "$daybake" "$1" >"$1.log" 2>&1 &
   server=$!
   until url=$(grep -m1 -o 'http://127[0-9.:]*' "$1.log"); do kill -0 "$server"; sleep 0.2; done
-  curl -fsS "$url/health" >/dev/null
+  curl -fsS "$url/health" "$url/openapi.json" >/dev/null
   script=$(curl -fsSL "$url" | grep -o '/app/_expo/[^"]*\.js' | tail -n 1)
   curl -fsS -o /dev/null "$url$script"
 }

@@ -45,15 +45,19 @@ export function id(label: string): yup.StringSchema {
 }
 
 export function day(label = "Date"): yup.StringSchema {
-  return string(label).test("day", `${label} must be a date such as 2027-03-31.`, (value) => {
-    return value == null || isDay(value);
-  });
+  return string(label)
+    .meta({ jsonSchema: { format: "date" } })
+    .test("day", `${label} must be a date such as 2027-03-31.`, (value) => {
+      return value == null || isDay(value);
+    });
 }
 
 export function time(label: string): yup.StringSchema {
-  return string(label).test("time", `${label} must be a time such as 07:30.`, (value) => {
-    return value == null || isTime(value);
-  });
+  return string(label)
+    .meta({ jsonSchema: { pattern: "^\\d\\d:\\d\\d$" } })
+    .test("time", `${label} must be a time such as 07:30.`, (value) => {
+      return value == null || isTime(value);
+    });
 }
 
 export function choice<Value extends string>(

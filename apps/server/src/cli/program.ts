@@ -8,6 +8,8 @@ type CommandFile = { register(program: Command, terminal: Terminal, run: RunComm
 // Loaded on demand, so that no command pays for another's libraries.
 const COMMANDS = new Map<string, () => Promise<CommandFile>>([
   ["serve", () => import("./serve.ts")],
+  ["worker", () => import("./worker.ts")],
+  ["status", () => import("./status.ts")],
   ["demo", () => import("./demo.ts")],
   ["store", () => import("./store.ts")],
   ["sheet", () => import("./sheet.ts")],

@@ -9,13 +9,15 @@ export function register(program: Command, _terminal: Terminal, runCommand: RunC
   program
     .command("serve")
     .description("run the API, the jobs and the web app")
-    .action(async () => {
+    .option("--no-jobs", "leave the jobs to workers on the same Postgres")
+    .action(async ({ jobs }: { jobs: boolean }) => {
       const config = readConfig(process.env);
       const log = createLog(config.LOG_LEVEL);
       await runServer({
         config,
         log,
         runCommand,
+        jobs,
         onReady: (url) => log.info(`Listening on ${url}`),
       });
     });

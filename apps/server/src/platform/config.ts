@@ -23,6 +23,8 @@ const settings = yup.object({
   ),
   HOST: setting("HOST").default("127.0.0.1"),
   PORT: whole("PORT", 0, 65535).default(4000),
+  METRICS_HOST: setting("METRICS_HOST").default("127.0.0.1"),
+  METRICS_PORT: whole("METRICS_PORT", 0, 65535),
   TRUSTED_PROXIES: whole("TRUSTED_PROXIES", 0, 10).default(0),
   LOG_LEVEL: choice("LOG_LEVEL", ["debug", "info", "warn", "error"]).default("info"),
   SMTP_URL: address("SMTP_URL", "smtp", "smtps"),

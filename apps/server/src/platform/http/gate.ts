@@ -33,17 +33,18 @@ interface MemberRule {
 
 type Gate<Variables> = MiddlewareHandler<BaseEnv & { Variables: Variables }>;
 
-const gates = new WeakSet<object>();
+const gates = new WeakMap<object, MemberRule>();
 const storeIdField = id("Store").required();
 
 function gate<Variables extends object>(
   admit: (c: Context<BaseEnv>) => Promise<Variables>,
+  rule: MemberRule = {},
 ): Gate<Variables> {
   const middleware: MiddlewareHandler = async (c, next) => {
     for (const [name, value] of Object.entries(await admit(c))) c.set(name, value);
     await next();
   };
-  gates.add(middleware);
+  gates.set(middleware, rule);
   return middleware;
 }
 
@@ -128,9 +129,17 @@ export const allow = {
   anyone: gate(async () => ({})),
   user: gate(admitUser),
   /** An active owner or manager of the store that the request names. */
-  member: (rule: MemberRule = {}) => gate((c) => admitMember(c, rule)),
+  member: (rule: MemberRule = {}) => gate((c) => admitMember(c, rule), rule),
   tablet: gate(admitTablet),
 };
+
+/** `caller` is the rule's name in `allow`. */
+export type Access = MemberRule & { caller: string };
+
+export function accessOf(handler: object): Access {
+  const [caller = "member"] = Object.entries(allow).find(([, rule]) => rule === handler) ?? [];
+  return { caller, ...gates.get(handler) };
+}
 
 /** Throws unless each route's first handler is a gate. */
 export function assertGated(routes: RouterRoute[]): void {

@@ -17,10 +17,28 @@ type Validator<T extends Target, In, Out> = MiddlewareHandler<
   { in: Record<T, In>; out: Record<T, Out> }
 >;
 
+/** What a route takes. `megabytes` limits its body, which is raw bytes unless `json` is set. */
+export type Inputs = Partial<Record<Target, AnyObjectSchema>> & { megabytes?: number };
+
+const declaredInputs = new WeakMap<object, (today: Day) => Inputs>();
 const parsedBodies = new WeakMap<Context, Fields>();
+
+function declare(inputsOn: (today: Day) => Inputs, handler: MiddlewareHandler): MiddlewareHandler {
+  declaredInputs.set(handler, inputsOn);
+  return handler;
+}
+
+/** What one of a route's handlers checks, if it is one of this file's. */
+export function inputsOf(handler: object, today: Day): Inputs {
+  return declaredInputs.get(handler)?.(today) ?? {};
+}
 
 /** For a route that reads raw bytes. It holds a body of unstated length in memory. */
 export function upTo(megabytes: number): MiddlewareHandler {
+  return declare(() => ({ megabytes }), limitBody(megabytes));
+}
+
+function limitBody(megabytes: number): MiddlewareHandler {
   return bodyLimit({
     maxSize: megabytes * MEGABYTE,
     onError: () => {
@@ -47,7 +65,7 @@ export async function readJson(c: Context, megabytes = MAX_JSON_MEGABYTES): Prom
   const known = parsedBodies.get(c);
   if (known) return known;
 
-  await upTo(megabytes)(c, async () => {});
+  await limitBody(megabytes)(c, async () => {});
   let value: unknown;
   try {
     value = JSON.parse(await c.req.text(), refuseBuiltInKeys);
@@ -77,9 +95,10 @@ function validator(
 /** A JSON body, read with `c.req.valid("json")`. */
 export function body<Schema extends AnyObjectSchema>(
   schema: Schema,
-  megabytes?: number,
+  megabytes = MAX_JSON_MEGABYTES,
 ): Validator<"json", InferType<Schema>, InferType<Schema>> {
-  return validator("json", schema, (c) => readJson(c, megabytes));
+  const read = validator("json", schema, (c) => readJson(c, megabytes));
+  return declare(() => ({ json: schema, megabytes }), read);
 }
 
 /** A JSON body whose rules depend on the store's date today. */
@@ -90,19 +109,21 @@ export function datedBody<Schema extends AnyObjectSchema>(
     const today = todayAt(c.var.store, c.var.services.clock);
     return validator("json", schemaOn(today), readJson)(c, next);
   };
-  return read;
+  return declare((today) => ({ json: schemaOn(today), megabytes: MAX_JSON_MEGABYTES }), read);
 }
 
 /** The query string, read with `c.req.valid("query")`. */
 export function query<Schema extends AnyObjectSchema>(
   schema: Schema,
 ): Validator<"query", { [Name in keyof InferType<Schema>]?: string }, InferType<Schema>> {
-  return validator("query", schema, (c) => c.req.query());
+  const read = validator("query", schema, (c) => c.req.query());
+  return declare(() => ({ query: schema }), read);
 }
 
 /** Path parameters other than `storeId`, read with `c.req.valid("param")`. */
 export function params<Schema extends AnyObjectSchema>(
   schema: Schema,
 ): Validator<"param", Record<keyof InferType<Schema> | "storeId", string>, InferType<Schema>> {
-  return validator("param", schema, (c) => c.req.param());
+  const read = validator("param", schema, (c) => c.req.param());
+  return declare(() => ({ param: schema }), read);
 }
