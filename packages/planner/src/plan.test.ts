@@ -9,7 +9,8 @@ const range = (from, to) => ({ from: dateOf(from), to: dateOf(to) });
 test("a quantity is told as a usual day and named steps", () => {
   const store = madeUpStore({ days: 96 });
   store.calendar[96] = { hints: [{ direction: "busier", size: "medium" }] };
-  store.items[2].terms = { batch: 12, minimum: 72, carriedIn: 5 };
+  store.items[2].terms = { batch: 12, minimum: 72 };
+  store.items[2].kept = new Map([[96, 5]]);
   const { reasons, quantity } = planOn(store, 96, 2);
   const amounts = Object.fromEntries(reasons.map(({ kind, amount }) => [kind, amount]));
   expect(reasons[0].kind).toBe("usual");
@@ -20,11 +21,11 @@ test("a quantity is told as a usual day and named steps", () => {
   expect(quantity).toBe(72);
 });
 
-test("stock carried in lowers the first day that offers the item, and no later draft", () => {
+test("kept stock lowers the day that begins with it, and no other", () => {
   const store = madeUpStore({ days: 60, calendar: (day) => (day === 60 ? { openShare: 0 } : {}) });
   const quantities = () => planDays(store, range(60, 62)).map(({ items }) => items[0].quantity);
   const [, first, second] = quantities();
-  store.items[0].terms = { carriedIn: 30 };
+  store.items[0].kept = new Map([[61, 30]]);
   expect(quantities()).toEqual([0, first - 30, second]);
 });
 
@@ -101,7 +102,8 @@ test("whatever the history, figures are finite and whole, and the reasons add up
     sold: fc.array(units, { maxLength: 60, size: "max" }),
     soldOut: fc.array(fc.tuple(fc.nat(60), fc.option(share))).map((days) => new Map(days)),
     start: often(undefined, fc.record({ quantity: fc.nat(50) })),
-    terms: fc.record({ batch: fc.integer({ min: 1, max: 24 }), carriedIn: fc.nat(9) }),
+    terms: fc.record({ batch: fc.integer({ min: 1, max: 24 }) }),
+    kept: fc.array(fc.tuple(fc.nat(70), fc.nat(9))).map((days) => new Map(days)),
   });
   const store = fc.record({
     firstDay: fc.constant(FIRST_DAY),

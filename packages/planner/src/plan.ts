@@ -33,17 +33,15 @@ export function planDays(store: Store, { from, to }: DayRange): DayPlan[] {
   const first = daysBetween(store.firstDay, from);
   const forecaster = new Forecaster(store, first);
 
-  const stock = store.items.map((item) => item.terms.carriedIn ?? 0);
   return Array.from({ length: daysBetween(from, to) + 1 }, (_, ahead) => {
     const demands = forecaster.forecast();
     const causes = forecaster.explain();
     forecaster.passDay();
     const closed = openShareOn(store, first + ahead) === 0;
-    const items = store.items.map(({ id, terms }, index) => {
+    const items = store.items.map(({ id, terms, kept }, index) => {
       const demand = demands[index];
       if (!demand) return nothingToMake(id, closed ? "closed" : "not-offered");
-      const carriedIn = stock[index]!;
-      stock[index] = 0;
+      const carriedIn = kept?.get(first + ahead);
       return planItem(id, demand, causes[index]!, { ...terms, carriedIn });
     });
     return { day: addDays(from, ahead), items };

@@ -59,7 +59,7 @@ export function replay(store: Store, range: DayRange): ItemReplay[] {
         const { expected, quantity } = replays[index]!;
         expected[day - first] = demand.mean;
         for (const stance of STANCES) {
-          const terms = { ...store.items[index]!.terms, stance, carriedIn: 0 };
+          const terms = { ...store.items[index]!.terms, stance };
           quantity[stance][day - first] = chooseQuantity(demand, terms).toMake;
         }
       });

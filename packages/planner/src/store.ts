@@ -73,7 +73,9 @@ export interface Item {
    * which the planner infers sell-outs. `NaN` where unknown, or where a count showed leftovers.
    */
   lastSale?: ArrayLike<number>;
-  terms: Terms;
+  terms: Omit<Terms, "carriedIn">;
+  /** The units kept from earlier days with which a planned day begins, by day index. */
+  kept?: ReadonlyMap<number, number>;
   /** Stands in for a new item's history, and fades as its own sales arrive. */
   start?: { quantity: number } | { sellsLike: string };
 }
@@ -89,7 +91,7 @@ export interface Terms {
   minimum?: number;
   /** The days on which a unit can be sold, counting the day it is made. 1 by default. */
   shelfLifeDays?: number;
-  /** Units kept from earlier days. They lower the first planned day that offers the item. */
+  /** Units kept from earlier days. */
   carriedIn?: number;
   stance?: Stance;
 }

@@ -1,6 +1,7 @@
 // A store's figures and drafts are derived. Whatever changes their inputs says so here.
 import type { Day } from "@daybake/core/days";
 import { takeTurn } from "../../platform/database/lock.ts";
+import type { Store } from "../../platform/database/tables/stores.ts";
 import { enqueue, EVERY_MINUTE, type Job } from "../../platform/jobs.ts";
 import { atomically, type Services } from "../../platform/services.ts";
 import { refreshFigures } from "../figures/refresh-figures.ts";
@@ -23,39 +24,55 @@ export async function storeChanged(
   await enqueue(services, refreshJob, { storeId });
 }
 
+function changesOf({ db }: Services, storeId: string) {
+  return db.selectFrom("storeChanges").select("id").where("storeId", "=", storeId).limit(1);
+}
+
 /**
- * Brings figures and drafts up to date. With nothing to do it costs one query, so reads call it.
- * A caller that must store no sheet leaves the drafts for `"later"`, to the job.
+ * Brings the figures up to date, and leaves the drafts to the job: a reader of figures need not
+ * wait for the planner. With nothing to do it costs one query.
  */
-export async function refreshStore(
-  outer: Services,
-  storeId: string,
-  { drafts = "now" }: { drafts?: "now" | "later" } = {},
-): Promise<void> {
-  const pending = outer.db.selectFrom("storeChanges").select("id").where("storeId", "=", storeId);
-  if (!(await pending.limit(1).executeTakeFirst())) return;
-
+export async function catchUpFigures(outer: Services, storeId: string): Promise<void> {
+  if (!(await changesOf(outer, storeId).where("since", "is not", null).executeTakeFirst())) return;
   await atomically(outer, async (services) => {
-    await takeTurn(services.db, `store ${storeId}`);
-    const changes = await services.db
-      .deleteFrom("storeChanges")
-      .where("storeId", "=", storeId)
-      .returning("since")
-      .execute();
-    const store = await findStore(services, storeId);
-    if (!store || changes.length === 0) return;
-
-    const [since] = changes.flatMap((change) => change.since ?? []).toSorted();
-    if (since) await refreshFigures(services, store, since);
-    if (drafts === "now") await refreshDrafts(services, store);
-    else await storeChanged(services, storeId);
+    const store = await takeChanges(services, storeId);
+    if (store) await services.db.insertInto("storeChanges").values({ storeId }).execute();
   });
+}
+
+/** Brings figures and drafts up to date. With nothing to do it costs one query, so reads call it. */
+export async function refreshStore(outer: Services, storeId: string): Promise<void> {
+  if (!(await changesOf(outer, storeId).executeTakeFirst())) return;
+  await atomically(outer, async (services) => {
+    const store = await takeChanges(services, storeId);
+    if (store) await refreshDrafts(services, store);
+  });
+}
+
+/**
+ * Takes the store's turn and its changes, and works out the figures that they touch. It gives the
+ * store if there were any: its drafts are then the caller's to write, in the same transaction.
+ */
+export async function takeChanges(services: Services, storeId: string): Promise<Store | undefined> {
+  await takeTurn(services.db, `store ${storeId}`);
+  const changes = await services.db
+    .deleteFrom("storeChanges")
+    .where("storeId", "=", storeId)
+    .returning("since")
+    .execute();
+  const store = changes.length > 0 ? await findStore(services, storeId) : undefined;
+  const [since] = changes.flatMap((change) => change.since ?? []).toSorted();
+  if (store && since) await refreshFigures(services, store, since);
+  return store;
 }
 
 export const refreshJob: Job<{ storeId: string }> = {
   name: "refresh-store",
   key: ({ storeId }) => storeId,
-  run: (services, { storeId }) => refreshStore(services, storeId),
+  async run(services, { storeId }) {
+    await catchUpFigures(services, storeId);
+    await refreshStore(services, storeId);
+  },
 };
 
 /** A change can merge into a job that starts before the change commits. This picks it up. */

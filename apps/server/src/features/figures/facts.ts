@@ -46,10 +46,16 @@ export async function reportedSpan(
   storeId: string,
 ): Promise<DayRange | undefined> {
   const { rows } = await sql<DayRange>`
+    with sales as not materialized (select date from daily_sales where store_id = ${storeId}),
+      counts as not materialized (
+        select date from kitchen_days where store_id = ${storeId} and kept is not null
+      )
     select min(date) as "from", max(date) as "to" from (
-      select date from daily_sales where store_id = ${storeId}
-      union all select date from kitchen_days where store_id = ${storeId} and kept is not null
-    ) reported having count(*) > 0`.execute(db);
+      (select date from sales order by date limit 1)
+      union all (select date from sales order by date desc limit 1)
+      union all (select date from counts order by date limit 1)
+      union all (select date from counts order by date desc limit 1)
+    ) ends having count(*) > 0`.execute(db);
   return rows[0];
 }
 

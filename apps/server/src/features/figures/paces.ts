@@ -27,12 +27,14 @@ function inQuarters(hours: HourSales[]) {
 /** How trade built up through the day, in the weeks up to `last`. */
 export async function readPaces({ db }: Services, storeId: string, last: Day): Promise<Paces> {
   const { rows } = await sql<HourSales>`
-    select product_id, hour - 1 as hour, sum(units * multiplier) as units
-    from daily_sales join till_items on till_items.id = till_item_id,
-      unnest(by_hour) with ordinality as hours (units, hour)
-    where daily_sales.store_id = ${storeId} and till_items.store_id = ${storeId}
-      and date between ${addDays(last, 1 - PACE_DAYS)} and ${last} and units > 0
-    group by product_id, hour`.execute(db);
+    select product_id, hour, sum(units * multiplier) as units
+    from (
+      select product_id, multiplier, unnest(by_hour) as units, generate_subscripts(by_hour, 1) - 1 as hour
+      from daily_sales join till_items on till_items.id = till_item_id
+      where daily_sales.store_id = ${storeId} and till_items.store_id = ${storeId}
+        and date between ${addDays(last, 1 - PACE_DAYS)} and ${last}
+    ) hours
+    where units > 0 group by product_id, hour`.execute(db);
   const ofStore = paceOf(inQuarters(rows));
   const own = new Map(
     Array.from(

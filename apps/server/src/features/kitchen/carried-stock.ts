@@ -52,11 +52,13 @@ function countsIn({ db }: Services, storeId: string, range: DayRange) {
 /**
  * The kept stock with which each day of `range` begins: `stock.get(productId)?.get(day)`, where
  * nothing means none. It reads counts, sheets and sales, never figures, so figures may call it.
+ * The days that `willOpen` use stock up like those that have traded.
  */
 export async function carriedStock(
   services: Services,
   storeId: string,
   range: DayRange,
+  willOpen: Day[] = [],
 ): Promise<Map<string, Map<Day, Opening>>> {
   const { longestLife } = await services.db
     .selectFrom("products")
@@ -70,7 +72,7 @@ export async function carriedStock(
 
   const first = counts.reduce((day, count) => (count.date < day ? count.date : day), range.to);
   const counted = { from: first, to: range.to };
-  const traded = await tradingDays(services, storeId, counted);
+  const traded = (await tradingDays(services, storeId, counted)).union(new Set(willOpen));
   for (const [productId, rows] of Map.groupBy(counts, (count) => count.productId)) {
     const closings = new Map(
       rows.map((row) => [row.date, { made: unitsMade(row.onSheet, row), kept: row.kept ?? 0 }]),

@@ -1,13 +1,13 @@
 import type { Day } from "@daybake/core/days";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import type { Services } from "../../platform/services.ts";
-import { refreshStore } from "../changes/refresh.ts";
+import { catchUpFigures } from "../changes/refresh.ts";
 import { planSheets } from "./planning/plan-sheets.ts";
 import { reasonInWords } from "./reason-words.ts";
 
 /** What the planner would put on any day's sheet, from the sales before it. It is not stored. */
 export async function previewSheet(services: Services, store: Store, date: Day) {
-  await refreshStore(services, store.id, { drafts: "later" });
+  await catchUpFigures(services, store.id);
   const [plan] = await planSheets(services, store, { from: date, to: date });
   const items = (plan?.lines ?? []).map((line) => {
     const { productId, section, name, quantity, unit, kind, batchSize, batchName, why } = line;

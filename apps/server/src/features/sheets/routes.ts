@@ -10,7 +10,7 @@ import { allow } from "../../platform/http/gate.ts";
 import { body, params, query } from "../../platform/http/input.ts";
 import { router } from "../../platform/http/router.ts";
 import type { Services } from "../../platform/services.ts";
-import { fresh } from "../changes/fresh.ts";
+import { freshDrafts } from "../changes/fresh.ts";
 import { changeQuantity } from "./change-quantity.ts";
 import { paperHtml, paperOf } from "./paper.ts";
 import { readSheet, readSheets, type Sheet } from "./read-sheet.ts";
@@ -43,7 +43,7 @@ export const sheetRoutes = router()
     await declineUpdate(c.var.services, c.var.store);
     return c.json({});
   })
-  .get("/stores/:storeId/sheets", allow.member(), fresh, async (c) => {
+  .get("/stores/:storeId/sheets", allow.member(), freshDrafts, async (c) => {
     const { services, store } = c.var;
     const today = todayAt(store, services.clock);
     const dates = eachDay({ from: addDays(today, 1), to: addDays(today, DAYS_AHEAD) });
@@ -53,17 +53,29 @@ export const sheetRoutes = router()
     );
     return c.json({ days: sheets.map(({ sheet }) => sheet) });
   })
-  .get("/stores/:storeId/sheets/:date", allow.member(), params(dated), fresh, async (c) => {
+  .get("/stores/:storeId/sheets/:date", allow.member(), params(dated), freshDrafts, async (c) => {
     return c.json(await readSheet(c.var.services, c.var.store, c.req.valid("param").date));
   })
-  .get("/stores/:storeId/sheets/:date/paper", allow.member(), params(dated), fresh, async (c) => {
-    const { services, store } = c.var;
-    const sheet = await readSheet(services, store, c.req.valid("param").date);
-    return c.json({ html: paperHtml(paperOf(store.name, sheet)) });
-  })
-  .get("/stores/:storeId/sheets/:date/lines/:productId", allow.member(), line, fresh, async (c) => {
-    return c.json(await explainLine(c.var.services, c.var.store, c.req.valid("param")));
-  })
+  .get(
+    "/stores/:storeId/sheets/:date/paper",
+    allow.member(),
+    params(dated),
+    freshDrafts,
+    async (c) => {
+      const { services, store } = c.var;
+      const sheet = await readSheet(services, store, c.req.valid("param").date);
+      return c.json({ html: paperHtml(paperOf(store.name, sheet)) });
+    },
+  )
+  .get(
+    "/stores/:storeId/sheets/:date/lines/:productId",
+    allow.member(),
+    line,
+    freshDrafts,
+    async (c) => {
+      return c.json(await explainLine(c.var.services, c.var.store, c.req.valid("param")));
+    },
+  )
   .put(
     "/stores/:storeId/sheets/:date/lines/:productId",
     allow.member(),

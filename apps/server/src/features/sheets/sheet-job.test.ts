@@ -45,6 +45,24 @@ test("each store's sheet becomes ready at its own time, with seven drafts after 
   expect(await today(newYork)).toMatchObject({ status: "ready", readyAt: "04:12" });
 });
 
+test("last night's kept stock lowers today's sheet, and not tomorrow's draft as well", async () => {
+  const { db, tick, store, addBun } = await setupStore();
+  const bun = await addBun(store, { shelfLifeDays: 3 });
+  const count = { storeId: store.id, date: "2027-03-09", productId: bun.id };
+  await db
+    .insertInto("kitchenDays")
+    .values({ ...count, made: 30, discarded: 0, kept: 9 })
+    .execute();
+  await tick();
+  const lines = await db
+    .selectFrom("sheets")
+    .innerJoin("sheetItems", "sheetId", "sheets.id")
+    .select(["date", "why"])
+    .execute();
+  const lowered = lines.filter(({ why }) => why.reasons.some(({ kind }) => kind === "carried-in"));
+  expect(lowered.map(({ date }) => date)).toEqual([TODAY]);
+});
+
 test("after days of downtime, today's sheet comes at once and no past day's does", async () => {
   const { db, clock, tick, today, addBun } = await setupStore();
   await addBun();

@@ -6,9 +6,9 @@ import type { Store } from "../../platform/database/tables/stores.ts";
 import { takeTurn } from "../../platform/database/lock.ts";
 import { enqueue, EVERY_MINUTE, type Job } from "../../platform/jobs.ts";
 import { atomically, type Services } from "../../platform/services.ts";
-import { refreshStore } from "../changes/refresh.ts";
+import { refreshStore, takeChanges } from "../changes/refresh.ts";
 import { findStore } from "../stores/find-store.ts";
-import { askedDays, HOURS_IF_OPEN } from "../stores/open-days.ts";
+import { askedDays, HOURS_IF_OPEN, type StoreDay } from "../stores/open-days.ts";
 import { isDue, writeSheets } from "./drafts.ts";
 
 /** Runs `work` as the only writer of a store's sheets, once they show every change so far. */
@@ -34,6 +34,22 @@ export function makeSheetReady(outer: Services, store: Store, date: Day): Promis
   });
 }
 
+/** The stores that lack that day's sheet or, if it is a closed day, the last draft after it. */
+async function storesOwed({ db }: Services, days: StoreDay[]): Promise<{ storeId: string }[]> {
+  const { rows } = await sql<{ storeId: string }>`
+    select store_id from ${askedDays(days)}
+    where exists (select from products where store_id = asked.store_id and not retired)
+      and not exists (
+        select from sheets
+        where store_id = asked.store_id and date = asked.date and status = 'ready'
+      )
+      and (exists (${HOURS_IF_OPEN}) or not exists (
+        select from sheets
+        where store_id = asked.store_id and date = asked.date + ${DAYS_AHEAD}::int
+      ))`.execute(db);
+  return rows;
+}
+
 export const sheetJob: Job<{ storeId: string }> = {
   name: "make-sheet",
   key: ({ storeId }) => storeId,
@@ -42,7 +58,13 @@ export const sheetJob: Job<{ storeId: string }> = {
     if (!store) return;
     // The job may have waited, so the clock says which day it is for.
     const date = todayAt(store, services.clock);
-    if (isDue(store, date, services.clock)) await makeSheetReady(services, store, date);
+    if (!isDue(store, date, services.clock)) return;
+    await atomically(services, async (inside) => {
+      const changed = await takeChanges(inside, storeId);
+      // A change's job or another worker may have made the sheet while this one waited.
+      if (!changed && (await storesOwed(inside, [{ storeId, date }])).length === 0) return;
+      await writeSheets(inside, changed ?? store, { date, release: true });
+    });
   },
 };
 
@@ -57,17 +79,6 @@ export const findDueSheets: Job = {
       const date = todayAt(store, clock);
       return isDue(store, date, clock) ? { storeId: store.id, date } : [];
     });
-    const { rows } = await sql<{ storeId: string }>`
-      select store_id from ${askedDays(due)}
-      where exists (select from products where store_id = asked.store_id and not retired)
-        and not exists (
-          select from sheets
-          where store_id = asked.store_id and date = asked.date and status = 'ready'
-        )
-        and (exists (${HOURS_IF_OPEN}) or not exists (
-          select from sheets
-          where store_id = asked.store_id and date = asked.date + ${DAYS_AHEAD}::int
-        ))`.execute(db);
-    for (const store of rows) await enqueue(services, sheetJob, store);
+    for (const store of await storesOwed(services, due)) await enqueue(services, sheetJob, store);
   },
 };

@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import { addDays, type Day, type DayRange, daysBetween, eachDay } from "@daybake/core/days";
+import { type Day, type DayRange, daysBetween, eachDay } from "@daybake/core/days";
 import type { LineKind } from "@daybake/core/kitchen-events";
 import type { Opening } from "@daybake/core/stock";
 import { type DayPlan, planDays } from "@daybake/planner";
@@ -38,29 +38,14 @@ export interface PlannedSheet {
 
 type Stock = Map<string, Map<Day, Opening>>;
 
-/** Each item starts with what is still good on the first day that offers it. */
 function planWithStock(input: PlannerInput, range: DayRange, stock: Stock): DayPlan[] {
-  const first = daysBetween(input.firstDay, range.from);
-  const dates = eachDay(range);
   const items = input.items.map((item) => {
-    const offeredOn = dates.find((_, ahead) => {
-      return input.calendar[first + ahead]?.openShare !== 0 && !item.notOffered?.[first + ahead];
+    const kept = Array.from(stock.get(item.id) ?? [], ([date, { carriedIn }]) => {
+      return [daysBetween(input.firstDay, date), carriedIn] as const;
     });
-    const carriedIn = stock.get(item.id)?.get(offeredOn ?? "")?.carriedIn;
-    return { ...item, terms: { ...item.terms, carriedIn } };
+    return { ...item, kept: new Map(kept) };
   });
   return planDays({ ...input, items }, range);
-}
-
-function planRange(input: PlannerInput, range: DayRange, stock: Stock): DayPlan[] {
-  const next = addDays(range.from, 1);
-  const keptTonight = stock.values().some((openings) => openings.get(next)?.carriedIn);
-  if (!keptTonight) return planWithStock(input, range, stock);
-  // The planner takes stock once a run, so the closing count needs a second to lower the drafts.
-  return [
-    ...planWithStock(input, { from: range.from, to: range.from }, stock),
-    ...planWithStock(input, { from: next, to: range.to }, stock),
-  ];
 }
 
 function linesOf({ products }: PlannerInput, plan: DayPlan, orders: OrderDue[]): MenuLine[] {
@@ -100,10 +85,13 @@ export async function planSheets(
   range: DayRange,
 ): Promise<PlannedSheet[]> {
   const input = await plannerInput(services, store, range);
-  const stock = await carriedStock(services, store.id, range);
+  const willOpen = eachDay(range).filter((date) => {
+    return input.calendar[daysBetween(input.firstDay, date)]?.openShare !== 0;
+  });
+  const stock = await carriedStock(services, store.id, range, willOpen);
   const orders = Map.groupBy(await ordersDue(services, store.id, range), (order) => order.date);
 
-  return planRange(input, range, stock).map((plan) => {
+  return planWithStock(input, range, stock).map((plan) => {
     const date = plan.day;
     const { openShare, hints, events, schoolHoliday } =
       input.calendar[daysBetween(input.firstDay, date)] ?? {};
