@@ -4,6 +4,11 @@ import { kitchenRoutes } from "./features/kitchen/routes.ts";
 import { salesRoutes } from "./features/sales/routes.ts";
 import { signInRoutes } from "./features/sign-in/routes.ts";
 import { calendarRoutes } from "./features/calendar/routes.ts";
+import { eventRoutes } from "./features/events/routes.ts";
+import { gettingStartedRoutes } from "./features/getting-started/routes.ts";
+import { menuRoutes } from "./features/menu/routes.ts";
+import { orderRoutes } from "./features/orders/routes.ts";
+import { scorecardRoutes } from "./features/scorecard/routes.ts";
 import { insightRoutes } from "./features/insights/routes.ts";
 import { photoRoutes } from "./features/photos/routes.ts";
 import { sheetRoutes } from "./features/sheets/routes.ts";
@@ -17,7 +22,12 @@ export const api = router()
   .route("/", signInRoutes)
   .route("/", accountRoutes)
   .route("/", calendarRoutes)
+  .route("/", eventRoutes)
+  .route("/", gettingStartedRoutes)
+  .route("/", menuRoutes)
+  .route("/", orderRoutes)
   .route("/", insightRoutes)
+  .route("/", scorecardRoutes)
   .route("/", kitchenRoutes)
   .route("/", alertRoutes)
   .route("/", sheetRoutes)

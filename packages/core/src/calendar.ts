@@ -1,6 +1,6 @@
 import * as yup from "yup";
 import { addDays, type Day, type DayRange } from "./days.ts";
-import { choice, day, text, time } from "./fields.ts";
+import { choice, day, lastDay, text, time } from "./fields.ts";
 
 export const DAYS_PLANNABLE = 365;
 export const HINTS_A_DAY = 3;
@@ -41,13 +41,7 @@ function openHours(field: string) {
 export function closureSchema(today: Day) {
   return yup.object({
     date: plannable("Date", today).required(),
-    lastDate: plannable("Last day", today)
-      .nullable()
-      .test(
-        "order",
-        "The last day cannot be before the first.",
-        (last, { parent }) => !last || last >= parent.date,
-      ),
+    lastDate: lastDay(plannable("Last day", today), "date"),
     kind: choice("Kind", ["full", "partial"]).required(),
     ...openHours("kind"),
     reason: text("Reason", 200).default(""),

@@ -50,3 +50,6 @@ export function weekOf(day: Day): DayRange {
   const from = addDays(day, -((weekdayOf(day) + 6) % 7));
   return { from, to: addDays(from, 6) };
 }
+
+/** In the order that a week is shown. */
+export const WEEKDAYS: Weekday[] = [1, 2, 3, 4, 5, 6, 0];

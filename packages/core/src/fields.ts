@@ -85,6 +85,23 @@ export function flag(label: string): yup.BooleanSchema {
   return yup.boolean().label(label).typeError(`${label} must be true or false.`);
 }
 
+export function weekdays(label: string) {
+  return yup
+    .array(whole("A weekday", 0, 6).required())
+    .label(label)
+    .min(1, "Choose at least one day.")
+    .max(7, "A week has seven days.");
+}
+
+/** The last day of a range whose first day is the field named `first`. */
+export function lastDay(field: yup.StringSchema, first: string) {
+  return field
+    .nullable()
+    .test("order", "The last day cannot be before the first.", (last, { parent }) => {
+      return !last || last >= parent[first];
+    });
+}
+
 /** The value as the schema casts it, or a refusal that names the first thing wrong with it. */
 export function parse<Schema extends yup.AnyObjectSchema>(
   schema: Schema,

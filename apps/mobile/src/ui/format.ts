@@ -1,5 +1,5 @@
 // Figures and dates in the device's locale. Times stay `HH:MM`, as the server sends them.
-import type { Day, DayRange, Weekday } from "@daybake/core/days";
+import { type Day, type DayRange, type Weekday, WEEKDAYS } from "@daybake/core/days";
 import { type Money, toMajorUnits } from "@daybake/core/money";
 import { type Hours, type Time, timeFromMinutes } from "@daybake/core/times";
 
@@ -107,6 +107,12 @@ export function formatWeekday(weekday: Weekday, length: "long" | "short" = "long
   return formatDay(`2001-01-${14 + weekday}`, length === "long" ? "weekday" : "shortWeekday");
 }
 
+export function formatWeekdays(weekdays: readonly Weekday[]): string {
+  const chosen = WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
+  if (chosen.length === WEEKDAYS.length) return "Every day";
+  return chosen.map((weekday) => formatWeekday(weekday, "short")).join(", ");
+}
+
 export function formatHours({ opensAt, closesAt }: Hours): string {
   return `${opensAt}–${closesAt}`;
 }
@@ -115,6 +121,11 @@ export function formatHours({ opensAt, closesAt }: Hours): string {
 export function formatClock(instant: number | Date): Time {
   const date = new Date(instant);
   return timeFromMinutes(date.getHours() * 60 + date.getMinutes());
+}
+
+/** The parts that there are, on one line. */
+export function joined(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
 }
 
 /** "1 item", "12 items". */

@@ -1,3 +1,4 @@
+import { currencyDecimals, fromMajorUnits, toMajorUnits } from "@daybake/core/money";
 import { type ReactNode, useState } from "react";
 import { parseNumber, typedNumber } from "./format";
 import { Input, type InputProps } from "./input";
@@ -36,6 +37,23 @@ export function NumberInput({
         if (!Number.isNaN(value)) setTyping(null);
         onBlur?.(event);
       }}
+    />
+  );
+}
+
+/** Typed in major units, and held in minor units. */
+export function MoneyInput({
+  currency,
+  value,
+  onChange,
+  ...props
+}: NumberInputProps & { currency: string }): ReactNode {
+  return (
+    <NumberInput
+      {...props}
+      decimals={currencyDecimals(currency)}
+      value={value == null ? null : toMajorUnits(value, currency)}
+      onChange={(amount) => onChange(amount === null ? null : fromMajorUnits(amount, currency))}
     />
   );
 }

@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { dateOf, madeUpStore } from "@daybake/planner/testing";
 import { expect, test } from "vitest";
 import { storeChanged } from "../features/changes/refresh.ts";
-import { publicHolidays } from "../features/sheets/planning/holidays.ts";
+import { publicHolidays } from "../features/calendar/holidays.ts";
 import { readSheet } from "../features/sheets/read-sheet.ts";
 import { setup } from "../testing/setup.ts";
 import { linesOf, putHistory } from "../testing/sheets.ts";

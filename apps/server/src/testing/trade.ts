@@ -1,7 +1,9 @@
-import { addDays } from "@daybake/core/days";
+import { addDays, type Day } from "@daybake/core/days";
 import { importSales } from "../features/sales/import-sales.ts";
 import { todayAt } from "../platform/clock.ts";
 import type { TestDaybake } from "./daybake.ts";
+import type { TestStore } from "./rows.ts";
+import { linesOf } from "./sheets.ts";
 
 /**
  * A store that sold `units` buns at 1.00 on the days up to yesterday, oldest first, through a real
@@ -38,4 +40,24 @@ export async function storeThatSold(
 
 export function daysOf(count: number, units: number): number[] {
   return Array.from({ length: count }, () => units);
+}
+
+/** A store's owner at the API: `call("GET", "/menu")`, and what a day's sheet says to make. */
+export function asOwner({ request }: TestDaybake, store: TestStore) {
+  const call = (method: string, path: string, body?: unknown) =>
+    request(method, `/stores/${store.id}${path}`, store.owner.token, body);
+
+  /** By name, with "ordered" after it for an order's line. */
+  async function sheet(date: Day): Promise<Record<string, number>> {
+    const lines = linesOf<{ name: string; kind: string; quantity: number }>(
+      (await call("GET", `/sheets/${date}`)).body,
+    );
+    return Object.fromEntries(
+      lines.map(({ name, kind, quantity }) => [
+        kind === "order" ? `${name} ordered` : name,
+        quantity,
+      ]),
+    );
+  }
+  return { call, sheet };
 }

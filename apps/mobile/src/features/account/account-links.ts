@@ -1,4 +1,8 @@
 import Camera from "lucide-react-native/icons/camera";
+import BookOpen from "lucide-react-native/icons/book-open";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import Flag from "lucide-react-native/icons/flag";
+import Scale from "lucide-react-native/icons/scale";
 import Clock from "lucide-react-native/icons/clock";
 import FileUp from "lucide-react-native/icons/file-up";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
@@ -14,9 +18,15 @@ export interface AccountLink extends Pick<RowProps, "title" | "detail" | "icon" 
 
 /** The screens that Account leads to. A section without rows is left out. */
 export const ACCOUNT_LINKS: Record<"baking" | "store" | "help", AccountLink[]> = {
-  baking: [{ title: "Bring in sales", icon: FileUp, href: "/import" }],
+  baking: [
+    { title: "Menu", icon: BookOpen, href: "/menu" },
+    { title: "Orders", icon: ClipboardList, href: "/orders" },
+    { title: "Waste or sell-outs", icon: Scale, href: "/stance" },
+    { title: "Bring in sales", icon: FileUp, href: "/import" },
+  ],
   store: [
     { title: "Opening hours", icon: Clock, href: "/hours" },
+    { title: "Events and school holidays", icon: Flag, href: "/events" },
     { title: "Staff", icon: Users, href: "/staff" },
     { title: "Photos", icon: Camera, href: "/photos" },
     { title: "Kitchen tablets", icon: Tablet, href: "/tablets" },

@@ -41,7 +41,7 @@ export function CalendarScreen(): ReactNode {
         </Column>
         <Column gap="xl">
           <ComingUp />
-          <DayActions date={today} />
+          <DayActions day={{ date: today }} />
         </Column>
       </Split>
     </Screen>

@@ -1,4 +1,5 @@
 import { closureSchema, plannableDays } from "@daybake/core/calendar";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useStore } from "@/features/stores/use-store";
@@ -14,13 +15,15 @@ const KINDS = [
   { value: "partial", label: "Partly open" },
 ];
 
+/** Special hours on a day that is usually closed are a partial closure too: `?open` starts there. */
 export function ClosureForm(): ReactNode {
+  const opening = useLocalSearchParams().open !== undefined;
   const { today } = useStore();
   const { from, to } = plannableDays(today);
   const form = useForm(closureSchema(today), {
     date: useDayParam(),
     lastDate: null,
-    kind: "full",
+    kind: opening ? "partial" : "full",
     opensAt: null,
     closesAt: null,
     reason: "",
@@ -28,7 +31,7 @@ export function ClosureForm(): ReactNode {
   const kind = useWatch({ control: form.control, name: "kind" });
   return (
     <FormScreen
-      title="Mark closed / partial"
+      title={opening ? "Open this day" : "Mark closed / partial"}
       back="/calendar"
       form={form}
       onSubmit={useAddClosure().submit}
@@ -43,7 +46,7 @@ export function ClosureForm(): ReactNode {
         max={to}
         clearable
       />
-      <ChoiceField form={form} name="kind" label="Kind" options={KINDS} />
+      {!opening && <ChoiceField form={form} name="kind" label="Kind" options={KINDS} />}
       {kind === "partial" && (
         <Split always>
           <TimeField form={form} name="opensAt" label="Opening time" />

@@ -1,22 +1,26 @@
-import type { Day } from "@daybake/core/days";
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/button";
 import { Column } from "@/ui/layout";
+import type { CalendarDay } from "./calendar";
 
-export function DayActions({ date }: { date: Day }): ReactNode {
+type Day = Pick<CalendarDay, "date"> & Partial<CalendarDay>;
+
+export function DayActions({ day: { date, open, closure } }: { day: Day }): ReactNode {
+  const usuallyClosed = open === false && !closure;
+  const actions: [label: string, href: Href][] = [
+    usuallyClosed
+      ? ["Open this day", `/closure?date=${date}&open=1`]
+      : ["Mark closed / partial", `/closure?date=${date}`],
+    ["Busier / slower", `/hint?date=${date}`],
+    ["Add an event", `/events/new?date=${date}`],
+    ["Add an order", `/orders/new?date=${date}`],
+  ];
   return (
     <Column gap="sm">
-      <Button
-        label="Mark closed / partial"
-        variant="secondary"
-        onPress={() => router.push(`/closure?date=${date}`)}
-      />
-      <Button
-        label="Busier / slower"
-        variant="secondary"
-        onPress={() => router.push(`/hint?date=${date}`)}
-      />
+      {actions.map(([label, href]) => (
+        <Button key={label} label={label} variant="secondary" onPress={() => router.push(href)} />
+      ))}
     </Column>
   );
 }

@@ -34,7 +34,7 @@ export function DayScreen(): ReactNode {
               {wasAsked && <Row title="Were you closed?" href={`/closed-check/${date}`} />}
               <Record {...day} />
             </Section>
-            {date >= today && <DayActions date={date} />}
+            {date >= today && <DayActions day={day} />}
             <Section title="A year earlier" aside={formatDay(day.yearEarlier.date, "full")}>
               <Record {...day.yearEarlier} />
             </Section>
@@ -54,7 +54,7 @@ export function DayScreen(): ReactNode {
   );
 }
 
-function HappeningRow({ marker, title, detail, entry }: Happening): ReactNode {
+function HappeningRow({ marker, title, detail, entry, href }: Happening): ReactNode {
   const removal = useRemove(entry?.list ?? "hints");
   const remove = entry && (
     <IconButton
@@ -64,7 +64,7 @@ function HappeningRow({ marker, title, detail, entry }: Happening): ReactNode {
       onPress={() => removal.run(entry.id)}
     />
   );
-  return <Row icon={MARKERS[marker]} title={title} detail={detail} action={remove} />;
+  return <Row icon={MARKERS[marker]} title={title} detail={detail} action={remove} href={href} />;
 }
 
 function Record({ salesTotal, notes }: Pick<DayDetail, "salesTotal" | "notes">): ReactNode {

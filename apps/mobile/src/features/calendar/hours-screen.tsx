@@ -1,3 +1,4 @@
+import { WEEKDAYS } from "@daybake/core/days";
 import { type OpeningHours, openingHoursSchema } from "@daybake/core/opening-hours";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -6,18 +7,14 @@ import { FormScreen } from "@/ui/form/form";
 import { useForm } from "@/ui/form/use-form";
 import { formatWeekday } from "@/ui/format";
 import { Column, Split } from "@/ui/layout";
-import { QueryView } from "@/ui/query-view";
-import { Screen } from "@/ui/screen";
+import { OnceLoaded } from "@/ui/once-loaded";
 import { useHours, useSaveHours } from "./calendar";
-import { WEEKDAYS } from "./month-grid";
 
 export function HoursScreen(): ReactNode {
-  const query = useHours();
-  if (query.data && query.isFetchedAfterMount) return <HoursForm hours={query.data} />;
   return (
-    <Screen title="Opening hours" back="/account">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <OnceLoaded title="Opening hours" back="/account" query={useHours()}>
+      {(hours) => <HoursForm hours={hours} />}
+    </OnceLoaded>
   );
 }
 

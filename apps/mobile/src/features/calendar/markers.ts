@@ -1,3 +1,4 @@
+import type { Href } from "expo-router";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Ban from "lucide-react-native/icons/ban";
 import Clock from "lucide-react-native/icons/clock";
@@ -21,6 +22,7 @@ export interface Happening {
   detail: string;
   /** Set for what a user can take back. */
   entry?: { list: "closures" | "hints"; id: string };
+  href?: Href;
 }
 
 const HINT_SIZES = { small: "A little", medium: "Noticeably", large: "Much" };
@@ -37,11 +39,15 @@ export function happeningsOn({ holiday, events, closure, hints, hours }: Calenda
     });
   }
   if (holiday) all.push({ marker: "Holiday", title: holiday, detail: "Already in the sheet" });
-  for (const { title, kind, effect } of events) {
+  for (const { id, title, kind, effect } of events) {
     all.push({
       marker: kind === "event" ? "Event" : "Holiday",
       title,
-      detail: `Already in the sheet as ${effect}`,
+      detail:
+        kind === "school_holiday"
+          ? "School holiday, already in the sheet"
+          : `Already in the sheet as ${effect}`,
+      href: `/events/${id}`,
     });
   }
   for (const { id, size, direction, note } of hints) {

@@ -1,3 +1,4 @@
+import { WEEKDAYS } from "@daybake/core/days";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -11,8 +12,6 @@ import { Text } from "@/ui/text";
 import { space, useColors } from "@/ui/theme";
 import type { CalendarDay } from "./calendar";
 import { happeningsOn, MARKERS } from "./markers";
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 /** `days` start on a Monday. `month` is `YYYY-MM`. */
 export function MonthGrid({ days, month }: { days: CalendarDay[]; month: string }): ReactNode {

@@ -11,6 +11,7 @@ import { Row } from "@/ui/row";
 import { Screen } from "@/ui/screen";
 import { Section } from "@/ui/section";
 import { type Insights, useInsights } from "./insights";
+import { LookCloser } from "./look-closer";
 import { PeriodFigures, PeriodTable, useWholeMoney } from "./period-figures";
 import { TrendGraph } from "./trend-graph";
 
@@ -39,6 +40,7 @@ function PlusInsights(): ReactNode {
                 <PeriodFigures period={sevenDays} />
               </Section>
               <SoldOutEarly sellOuts={sevenDays.soldOut} />
+              <LookCloser />
             </Column>
             <TwelveWeeks weeks={weeks} />
           </Split>

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import DoorClosed from "lucide-react-native/icons/door-closed";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Printer from "lucide-react-native/icons/printer";
@@ -8,6 +9,7 @@ import StoreIcon from "lucide-react-native/icons/store";
 import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { AlertBanners } from "@/features/alerts/alert-banners";
+import { GettingStarted } from "@/features/getting-started/getting-started";
 import { useProfile, useStore } from "@/features/stores/use-store";
 import { IconButton } from "@/ui/button";
 import { Segmented } from "@/ui/choice";
@@ -53,6 +55,7 @@ export function TodayScreen(): ReactNode {
         <Notice kind="warn" message={`This is the sheet for ${formatDay(today.date, "long")}.`} />
       )}
       <AlertBanners />
+      <GettingStarted folded={ready !== null} />
       {ready && <UpdateOffer changes={ready.update} onReview={() => setReviewing(true)} />}
     </>
   );
@@ -125,6 +128,7 @@ function Elsewhere(): ReactNode {
   return (
     <Section title="More">
       <Row icon={Sunrise} title="Tomorrow and the week ahead" href="/sheets" />
+      <Row icon={ClipboardList} title="Orders" href="/orders" />
       {severalStores && <Row icon={StoreIcon} title="All stores" href="/all-stores" />}
     </Section>
   );

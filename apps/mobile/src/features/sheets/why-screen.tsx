@@ -2,7 +2,7 @@ import { inBatches } from "@daybake/core/batches";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/button";
-import { formatDay, formatNumber } from "@/ui/format";
+import { formatDay, formatNumber, joined } from "@/ui/format";
 import { Column, Inline, Split } from "@/ui/layout";
 import { QueryView } from "@/ui/query-view";
 import { Row } from "@/ui/row";
@@ -40,6 +40,9 @@ export function WhyScreen(): ReactNode {
               </Section>
             )}
             {why.recent.length > 0 && <Recent why={why} />}
+            <Section title="More">
+              <Row title="Batch size, minimum and price" href={`/menu/${productId}`} />
+            </Section>
           </>
         )}
       </QueryView>
@@ -64,12 +67,7 @@ function Headline({
   return (
     <Column gap="lg">
       <Split always>
-        <Stat
-          large
-          label="Make"
-          value={formatNumber(quantity)}
-          note={notes.filter(Boolean).join(" · ")}
-        />
+        <Stat large label="Make" value={formatNumber(quantity)} note={joined(...notes)} />
         {range && (
           <Stat
             label="Likely demand"

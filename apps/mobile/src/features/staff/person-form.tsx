@@ -6,8 +6,7 @@ import { useStore } from "@/features/stores/use-store";
 import { ChoiceField, TextField } from "@/ui/form/fields";
 import { FormScreen } from "@/ui/form/form";
 import { useForm } from "@/ui/form/use-form";
-import { QueryView } from "@/ui/query-view";
-import { Screen } from "@/ui/screen";
+import { OnceLoaded } from "@/ui/once-loaded";
 import { type Person, ROLE_NAMES, useSavePerson, useStaff } from "./staff";
 
 const ROLE_DETAILS = {
@@ -44,12 +43,12 @@ export function PersonForm({ person }: { person?: Person }): ReactNode {
 
 export function EditPerson(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useStaff();
-  const person = query.data?.find((each) => each.id === id);
-  if (query.data) return person ? <PersonForm person={person} /> : <NotFoundScreen />;
   return (
-    <Screen title="Edit person" back="/staff">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <OnceLoaded title="Edit person" back="/staff" query={useStaff()}>
+      {(staff) => {
+        const person = staff.find((each) => each.id === id);
+        return person ? <PersonForm person={person} /> : <NotFoundScreen />;
+      }}
+    </OnceLoaded>
   );
 }

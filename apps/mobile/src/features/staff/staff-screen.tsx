@@ -8,6 +8,7 @@ import { Swipe } from "@/platform/swipe";
 import { Badge } from "@/ui/badge";
 import { Button, IconButton } from "@/ui/button";
 import { confirm } from "@/ui/confirm";
+import { joined } from "@/ui/format";
 import { List } from "@/ui/list";
 import { QueryView } from "@/ui/query-view";
 import { Row } from "@/ui/row";
@@ -47,7 +48,7 @@ function PersonRow({ person }: { person: Person }): ReactNode {
   const { memberId, role } = useStore();
   const me = { id: memberId, role };
   const removal = useRemovePerson();
-  const detail = [ROLE_NAMES[person.role], person.email].filter(Boolean).join(" · ");
+  const detail = joined(ROLE_NAMES[person.role], person.email);
   if (person.status === "removed") {
     return (
       <Row title={person.name} detail={detail} tone="muted" value={<Badge label="Removed" />} />

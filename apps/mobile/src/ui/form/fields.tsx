@@ -1,15 +1,16 @@
 // Controls that are bound to a form: each takes `form`, `name` and `label`.
-import { currencyDecimals, fromMajorUnits, toMajorUnits } from "@daybake/core/money";
+import { WEEKDAYS } from "@daybake/core/days";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, use } from "react";
 import { type FieldValues, type Path, useController } from "react-hook-form";
 import { Platform } from "react-native";
 import { IconButton } from "../button";
 import { Chips, type Option, Options, Segmented } from "../choice";
+import { formatWeekday } from "../format";
 import { Input, type InputProps } from "../input";
 import { Column, Inline } from "../layout";
 import { MomentInput } from "../moment-input";
-import { NumberInput } from "../number-input";
+import { MoneyInput, NumberInput } from "../number-input";
 import { Select } from "../select";
 import { Stepper, type StepperProps } from "../stepper";
 import { Toggle } from "../toggle";
@@ -102,7 +103,6 @@ export function NumberField<Values extends FieldValues>(
   );
 }
 
-/** Typed in major units, held in minor units, and `null` while it is empty. */
 export function MoneyField<Values extends FieldValues>(
   props: Bound<Values> & { currency: string; placeholder?: string },
 ): ReactNode {
@@ -110,14 +110,11 @@ export function MoneyField<Values extends FieldValues>(
   const { frame, control, typed } = useBinding({ ...props, label: `${props.label} (${currency})` });
   return (
     <Field {...frame}>
-      <NumberInput
+      <MoneyInput
         {...typed}
-        placeholder={placeholder}
-        decimals={currencyDecimals(currency)}
-        value={control.value == null ? null : toMajorUnits(control.value, currency)}
-        onChange={(amount) =>
-          control.onChange(amount === null ? null : fromMajorUnits(amount, currency))
-        }
+        {...{ placeholder, currency }}
+        value={control.value}
+        onChange={control.onChange}
       />
     </Field>
   );
@@ -128,18 +125,24 @@ interface MomentFieldProps<Values extends FieldValues> extends Bound<Values> {
   max?: string;
   /** Offers to set it back to `null`. */
   clearable?: boolean;
+  /** The value is `MM-DD`, and is picked as a date in this year. */
+  inYear?: string;
 }
 
 function MomentField<Values extends FieldValues>(
   props: MomentFieldProps<Values> & { mode: "date" | "time" },
 ): ReactNode {
-  const { mode, min, max, clearable } = props;
+  const { mode, min, max, clearable, inYear } = props;
   const { frame, control, invalid } = useBinding(props);
+  const yearly = inYear && {
+    value: control.value && `${inYear}-${control.value}`.replace("-02-29", "-02-28"),
+    onChange: (date: string | null) => control.onChange(date && date.slice(5)),
+  };
   return (
     <Field {...frame}>
       <Inline gap="none">
         <Column grow>
-          <MomentInput {...control} {...{ mode, min, max, invalid }} />
+          <MomentInput {...control} {...yearly} {...{ mode, min, max, invalid }} />
         </Column>
         {clearable && control.value && (
           <IconButton
@@ -183,11 +186,12 @@ export function SelectField<Values extends FieldValues>(props: Choosing<Values>)
   );
 }
 
-export function ChipsField<Values extends FieldValues>(props: Choosing<Values>): ReactNode {
+export function WeekdaysField<Values extends FieldValues>(props: Bound<Values>): ReactNode {
   const { frame, control } = useBinding(props);
+  const options = WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, "short") }));
   return (
     <Field {...frame}>
-      <Chips {...control} value={control.value ?? []} options={props.options} />
+      <Chips {...control} value={control.value ?? []} options={options} />
     </Field>
   );
 }

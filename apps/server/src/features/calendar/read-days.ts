@@ -1,16 +1,21 @@
 import { addDays, type Day, type DayRange, eachDay } from "@daybake/core/days";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import type { Services } from "../../platform/services.ts";
-import { eventsIn } from "../sheets/planning/calendar.ts";
-import { publicHolidays } from "../sheets/planning/holidays.ts";
+import { eventDays } from "../events/event-days.ts";
 import { openDays } from "../stores/open-days.ts";
+import { publicHolidays } from "./holidays.ts";
 
 /** The same weekday, a year earlier. */
 const YEAR_OF_WEEKS = 364;
 /** Easter moves by up to five weeks. */
 const HOLIDAY_DRIFT_DAYS = 40;
 
-/** What the calendar shows of each day of `range`. */
+function byDay<Row extends { date: Day }>(rows: Row[]): (date: Day) => Row[] {
+  const groups = Map.groupBy(rows, (row) => row.date);
+  return (date) => groups.get(date) ?? [];
+}
+
+/** Each day of `range`, as the calendar shows it and the planner learns of it. */
 export async function readDays(services: Services, store: Store, range: DayRange) {
   const { db } = services;
   const storeId = store.id;
@@ -23,29 +28,31 @@ export async function readDays(services: Services, store: Store, range: DayRange
     .selectFrom("closures")
     .select(["id", "date", "kind", "reason"])
     .where("storeId", "=", storeId)
-    .where("date", "in", dates)
+    .where((eb) => eb.between("date", range.from, range.to))
     .execute();
   const hints = await db
     .selectFrom("demandHints")
     .select(["id", "date", "direction", "size", "note"])
     .where("storeId", "=", storeId)
-    .where("date", "in", dates)
+    .where((eb) => eb.between("date", range.from, range.to))
     .orderBy("slot")
     .execute();
-  const { rows: events } = await eventsIn(services, storeId, range);
+  const events = await eventDays(services, storeId, range);
   const holidays = await publicHolidays(store, range);
 
+  const [openOn, closuresOn] = [byDay(open), byDay(closures)];
+  const [eventsOn, hintsOn] = [byDay(events), byDay(hints)];
   return dates.map((date) => {
-    const onDate = (row: { date: Day }): boolean => row.date === date;
-    const { opensAt, closesAt } = open.find(onDate) ?? {};
+    const [opening] = openOn(date);
+    const { opensAt, closesAt } = opening ?? {};
     return {
       date,
-      open: open.some(onDate),
+      open: opening !== undefined,
       hours: opensAt && closesAt ? { opensAt, closesAt } : null,
       holiday: holidays.get(date) ?? null,
-      events: events.filter(onDate),
-      closure: closures.find(onDate) ?? null,
-      hints: hints.filter(onDate),
+      events: eventsOn(date),
+      closure: closuresOn(date)[0] ?? null,
+      hints: hintsOn(date),
     };
   });
 }

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { putSheet } from "../../testing/kitchen.ts";
 import { setup } from "../../testing/setup.ts";
-import { daysOf, storeThatSold } from "../../testing/trade.ts";
+import { asOwner, daysOf, storeThatSold } from "../../testing/trade.ts";
 import { storeChanged } from "../changes/refresh.ts";
 import { importSales } from "../sales/import-sales.ts";
 
@@ -67,4 +67,14 @@ test("a sell-out halfway through the day is listed, and misses about as much as 
     soldOut: [{ item: "Bun", at: "12:00" }],
     missedSales: 5000,
   });
+});
+
+test("the exports hold the figures in major units, and a formula stays text", async () => {
+  const daybake = await setup();
+  const store = await storeThatSold(daybake, [100], 7);
+  const { call } = asOwner(daybake, store);
+  await call("PUT", `/products/${store.bun.id}`, { name: "=1+1", section: "@Bread" });
+  const rowOf = async (rows) => (await call("GET", `/insights/${rows}`)).body.split("\r\n")[1];
+  expect(await rowOf("days")).toBe("2027-03-09,100,7,7,2.1,0,2.1,no,");
+  expect(await rowOf("items")).toBe(`2027-03-09,"'=1+1","'@Bread",,100,7,0,,7,2.1,0,2.1`);
 });

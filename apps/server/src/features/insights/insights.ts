@@ -15,7 +15,7 @@ import type { Services } from "../../platform/services.ts";
 
 type Days = (DayFigures & { date: Day; estimated: boolean })[];
 
-function daysIn({ db }: Services, store: Store, { from, to }: DayRange) {
+export function daysIn({ db }: Services, store: Store, { from, to }: DayRange) {
   return db
     .selectFrom("dayStats")
     .selectAll()

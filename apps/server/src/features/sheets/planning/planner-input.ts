@@ -13,6 +13,7 @@ import type { Product } from "../../../platform/database/tables/menu.ts";
 import type { Store } from "../../../platform/database/tables/stores.ts";
 import type { Services } from "../../../platform/services.ts";
 import { type KnownWeather, knownWeather } from "../../weather/known-weather.ts";
+import { readMenu } from "../../menu/read-menu.ts";
 import { plannerCalendar } from "./calendar.ts";
 
 /** Older sales teach nothing, and one mistyped year must not make every plan slow. */
@@ -53,18 +54,6 @@ async function readHistory(services: Services, store: Store, { from, to }: DayRa
     ) history
     group by product_id`.execute(services.db);
   return rows;
-}
-
-/** A section stands where its first product does. */
-async function readMenu({ db }: Services, storeId: string): Promise<Product[]> {
-  const products = await db
-    .selectFrom("products")
-    .selectAll()
-    .where("storeId", "=", storeId)
-    .orderBy("position")
-    .orderBy("name")
-    .execute();
-  return [...Map.groupBy(products, (product) => product.section).values()].flat();
 }
 
 function isOnMenu({ weekdays, seasonFrom, seasonTo }: Product, weekday: number, monthDay: string) {

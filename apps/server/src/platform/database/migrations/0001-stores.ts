@@ -14,6 +14,7 @@ create table stores (
     check (stance in ('less-waste', 'balanced', 'fewer-sell-outs')),
   hours_confirmed_at timestamptz,
   menu_confirmed_at timestamptz,
+  checklist_hidden boolean not null default false,
   created_at timestamptz not null
 );
 

@@ -42,9 +42,9 @@ create table local_events (
   yearly boolean not null default false,
   title text not null,
   kind text not null check (kind in ('event', 'holiday', 'school_holiday')),
-  effect text not null check (effect in ('busier', 'slower'))
+  effect text not null check (effect in ('busier', 'slower')),
+  unique (store_id, date, title)
 );
-create index on local_events (store_id);
 
 create table day_notes (
   id uuid primary key default gen_random_uuid(),

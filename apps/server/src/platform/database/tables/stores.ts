@@ -20,6 +20,7 @@ export interface StoreTables {
     /** Until then, imports may propose the hours. */
     hoursConfirmedAt: Date | null;
     menuConfirmedAt: Date | null;
+    checklistHidden: Generated<boolean>;
     createdAt: Date;
   };
   /** Changes that the store's figures and drafts do not show yet. */

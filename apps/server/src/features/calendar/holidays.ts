@@ -1,5 +1,5 @@
 import type { Day, DayRange } from "@daybake/core/days";
-import type { Store } from "../../../platform/database/tables/stores.ts";
+import type { Store } from "../../platform/database/tables/stores.ts";
 
 // Working a year out takes milliseconds, and every store of a region asks for the same ones.
 const years = new Map<string, [Day, string][]>();

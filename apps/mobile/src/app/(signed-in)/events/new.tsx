@@ -1,0 +1,1 @@
+export { EventForm as default } from "@/features/events/event-form";

@@ -1,0 +1,1 @@
+export { EditManyScreen as default } from "@/features/menu/edit-many-screen";

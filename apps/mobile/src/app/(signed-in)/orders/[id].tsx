@@ -1,0 +1,1 @@
+export { EditOrder as default } from "@/features/orders/order-form";

@@ -1,0 +1,1 @@
+export { NewOrder as default } from "@/features/orders/order-form";

@@ -1,0 +1,1 @@
+export { StanceScreen as default } from "@/features/scorecard/stance-screen";

@@ -1,0 +1,1 @@
+export { TillItemsScreen as default } from "@/features/menu/till-items-screen";

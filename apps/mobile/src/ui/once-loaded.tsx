@@ -1,0 +1,21 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { QueryView } from "./query-view";
+import { Screen, type ScreenProps } from "./screen";
+
+interface OnceLoadedProps<Data> extends Pick<ScreenProps, "title" | "back"> {
+  query: UseQueryResult<Data>;
+  /** A whole screen. */
+  children: (data: Data) => ReactNode;
+}
+
+/** For a form that starts from saved values. It waits for fresh ones, or it would save old ones back. */
+export function OnceLoaded<Data>({ query, children, ...screen }: OnceLoadedProps<Data>): ReactNode {
+  const { data, isFetching, isFetchedAfterMount } = query;
+  if (data !== undefined && (isFetchedAfterMount || !isFetching)) return children(data);
+  return (
+    <Screen {...screen}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
