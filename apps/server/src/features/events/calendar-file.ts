@@ -73,13 +73,18 @@ function* occurrences(event: ICAL.Event, { zone, range }: Setting): Generator<Fi
     yield { title, yearly: true, ...daysOf(event.startDate, event.endDate, zone) };
     return;
   }
-  const starts = event.iterator();
-  for (let start = starts.next(); start; start = starts.next()) {
-    const { item, startDate, endDate } = event.getOccurrenceDetails(start);
-    if (item !== event) continue;
+  for (const { startDate, endDate } of event.isRecurring() ? repeatsOf(event) : [event]) {
     const days = daysOf(startDate, endDate, zone);
     if (days.date > range.to) return;
     if (days.lastDate >= range.from) yield { title, yearly: false, ...days };
+  }
+}
+
+function* repeatsOf(event: ICAL.Event): Generator<Pick<ICAL.Event, "startDate" | "endDate">> {
+  const starts = event.iterator();
+  for (let start = starts.next(); start; start = starts.next()) {
+    const repeat = event.getOccurrenceDetails(start);
+    if (repeat.item === event) yield repeat;
   }
 }
 

@@ -1,7 +1,7 @@
 // The menu as a spreadsheet. What is written reads back the same.
 import { parse } from "@daybake/core/fields";
 import { MAX_PRODUCTS, productBasicsSchema, productName } from "@daybake/core/menu";
-import { fromMajorUnits, toMajorUnits } from "@daybake/core/money";
+import { currencyDecimals, fromMajorUnits, toMajorUnits } from "@daybake/core/money";
 import { Refusal } from "@daybake/core/refusal";
 import { decimalMarkOf, itemKey, parseNumber, readTable } from "@daybake/tills";
 import { type Cell, toCsv, unescapeFormula } from "../../platform/csv.ts";
@@ -48,9 +48,9 @@ export async function readMenuFile(bytes: Uint8Array, currency: string): Promise
     required: ["name"],
     maxRows: MAX_PRODUCTS,
   });
-  const mark = decimalMarkOf(
-    rows.flatMap(({ cells }) => NUMBERS.map((column) => cells[column] ?? "")),
-  );
+  const numbers = rows.flatMap(({ cells }) => NUMBERS.map((column) => cells[column] ?? ""));
+  // 1.250 could be a thousand and more, except in a currency that has three decimals.
+  const mark = decimalMarkOf(numbers) ?? (currencyDecimals(currency) === 3 ? "." : null);
   const seen = new Set<string>();
 
   function readCell(column: Column, cell: string): Cell {
