@@ -3,6 +3,7 @@
 const PAGE = self.registration.scope;
 const HASHED = /\/(_expo\/static|assets)\//;
 const PATIENCE_MS = 3000;
+const RELOADS = ["no-cache", "reload"];
 const PREFIX = "daybake ";
 
 /** Oldest first. */
@@ -29,12 +30,13 @@ async function keepBuild(page) {
   for (const other of await keptBuilds()) if (other !== name) await caches.delete(other);
 }
 
-/** The server's page comes first, so that a new build shows at the next load. */
+/** Opening the app never waits: a new build is kept for next time. A reload asks the server first. */
 async function openPage(event) {
   const fresh = fetch(PAGE, { cache: "no-cache" });
   event.waitUntil(fresh.then((page) => keepBuild(page.clone())).catch(() => {}));
   const kept = await caches.match(PAGE);
   if (!kept) return fresh;
+  if (!RELOADS.includes(event.request.cache)) return kept;
   return Promise.race([
     fresh.then(
       (page) => (page.ok ? page : kept),

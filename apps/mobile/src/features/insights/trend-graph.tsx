@@ -1,17 +1,25 @@
-import { type ReactNode, useState } from "react";
+import { lazy, type ReactNode, Suspense, useState } from "react";
 import { View } from "react-native";
-import { LineChart } from "react-native-wagmi-charts";
 import { formatDay } from "@/ui/format";
 import { Column, Inline } from "@/ui/layout";
 import { Rule } from "@/ui/rule";
 import { Text } from "@/ui/text";
-import { useColors } from "@/ui/theme";
 import type { Period } from "./insights";
 
 const HEIGHT = 130;
-/** The chart keeps this much free under its zero line, for labels that are not used here. */
-const LABEL_ROOM = 40;
 const HEADROOM = 1.15;
+
+// The chart's libraries are half of the web build, so they are fetched when a graph first shows.
+const TrendLine = lazy(() =>
+  import("./trend-line").then(
+    (loaded) => ({ default: loaded.TrendLine }),
+    () => ({ default: NoLine }),
+  ),
+);
+
+function NoLine(): ReactNode {
+  return <Text tone="muted">The graph could not be loaded. Reload the page once you are online.</Text>;
+}
 
 interface TrendGraphProps {
   title: string;
@@ -21,7 +29,6 @@ interface TrendGraphProps {
 }
 
 export function TrendGraph({ title, weeks, figure, format }: TrendGraphProps): ReactNode {
-  const { accent } = useColors();
   const [width, setWidth] = useState(0);
   // The chart has no gaps and fails without two points, so it gets only the weeks that are known.
   const points = weeks.flatMap(({ from, [figure]: value }) =>
@@ -48,15 +55,7 @@ export function TrendGraph({ title, weeks, figure, format }: TrendGraphProps): R
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && (
-          <LineChart.Provider
-            data={points}
-            xDomain={[first.timestamp, last.timestamp]}
-            yRange={{ min: 0, max: highest * HEADROOM || 1 }}
-          >
-            <LineChart width={width} height={HEIGHT + LABEL_ROOM} yGutter={2}>
-              <LineChart.Path color={accent} width={2.5} />
-            </LineChart>
-          </LineChart.Provider>
+          <Suspense><TrendLine points={points} top={highest * HEADROOM || 1} width={width} height={HEIGHT} /></Suspense>
         )}
       </View>
       <Rule solid />
