@@ -18,7 +18,9 @@ const TrendLine = lazy(() =>
 );
 
 function NoLine(): ReactNode {
-  return <Text tone="muted">The graph could not be loaded. Reload the page once you are online.</Text>;
+  return (
+    <Text tone="muted">The graph could not be loaded. Reload the page once you are online.</Text>
+  );
 }
 
 interface TrendGraphProps {
@@ -55,7 +57,14 @@ export function TrendGraph({ title, weeks, figure, format }: TrendGraphProps): R
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && (
-          <Suspense><TrendLine points={points} top={highest * HEADROOM || 1} width={width} height={HEIGHT} /></Suspense>
+          <Suspense>
+            <TrendLine
+              points={points}
+              top={highest * HEADROOM || 1}
+              width={width}
+              height={HEIGHT}
+            />
+          </Suspense>
         )}
       </View>
       <Rule solid />
