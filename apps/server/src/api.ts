@@ -14,6 +14,7 @@ import { photoRoutes } from "./features/photos/routes.ts";
 import { sheetRoutes } from "./features/sheets/routes.ts";
 import { staffRoutes } from "./features/staff/routes.ts";
 import { supportRoutes } from "./features/support/routes.ts";
+import { tillLinkRoutes } from "./features/till-links/routes.ts";
 import { healthRoutes } from "./platform/http/health.ts";
 import { router } from "./platform/http/router.ts";
 
@@ -33,6 +34,7 @@ export const api = router()
   .route("/", sheetRoutes)
   .route("/", staffRoutes)
   .route("/", supportRoutes)
+  .route("/", tillLinkRoutes)
   .route("/", photoRoutes)
   .route("/", salesRoutes);
 

@@ -112,6 +112,17 @@ test.each([
   expect(sale.date).toBe(date);
 });
 
+test("a zone's label is known in any letter case", async () => {
+  const file = exported("square-uk.csv");
+  const shouted = await read([file.toString().replaceAll("London", "LONDON.")]);
+  expect(shouted.totals).toEqual((await read(file)).totals);
+});
+
+test("a refund without its quantity is not taken for one piece", async () => {
+  const { unread } = await read([exported("loyverse.csv").toString().replace("-2.000", "")]);
+  expect(unread).toEqual([{ line: 2, reason: "It has no quantity." }]);
+});
+
 test("a report of receipts is refused with the name of the right one", async () => {
   const receipts = [
     "Date,Receipt number,Net sales,Description",

@@ -20,6 +20,7 @@ const COMMANDS = new Map<string, () => Promise<CommandFile>>([
   ["restore", () => import("./restore.ts")],
   ["import", () => import("./import.ts")],
   ["imports", () => import("./imports.ts")],
+  ["till", () => import("./till.ts")],
   ["unlock", () => import("./unlock.ts")],
 ]);
 

@@ -5,7 +5,7 @@ import railsZones from "rails-timezone";
 import type { SaleLine } from "../sale-line.ts";
 import { memo } from "./memo.ts";
 import { parseDate, SECONDS_PER_DAY } from "./moments.ts";
-import { nameList } from "./names.ts";
+import { nameList, wordKey } from "./names.ts";
 
 // Hours from UTC, for the abbreviations that tills print. IST has three meanings and is left out.
 const ABBREVIATIONS = new Map(
@@ -23,8 +23,9 @@ export const zoneLabelled = memo((cell): number | string | null => {
   if (offset) return Number(`${offset[1]}1`) * (Number(offset[2]) * 60 + Number(offset[3] ?? 0));
   const hours = ABBREVIATIONS.get(label.toUpperCase());
   if (hours !== undefined) return hours * 60;
-  if (railsZones.list().includes(label)) return railsZones.from(label);
-  return label.includes("/") && isZone(label) ? label : null;
+  if (label.includes("/") && isZone(label)) return label;
+  const name = railsZones.list().find((known) => wordKey(known) === wordKey(label));
+  return name === undefined ? null : railsZones.from(name);
 });
 
 export interface Moment {

@@ -35,7 +35,8 @@ export function saleRows(context: RowContext): RowReader {
 
     let quantity = readQuantity(spelling, cellAt(cells, columns.quantity));
     const isCounted = quantity !== null;
-    const mayOmit = columns.quantity === undefined || till?.omitsQuantity || mark !== "sale";
+    const isStruck = mark === "void" || mark === "taken-back";
+    const mayOmit = columns.quantity === undefined || till?.omitsQuantity || isStruck;
     if (!isCounted && !mayOmit) throw new Unreadable("It has no quantity.");
     const refunded = readQuantity(spelling, cellAt(cells, columns.refunded));
     quantity = (quantity ?? 1) - Math.abs(refunded ?? 0);
@@ -101,7 +102,7 @@ function revenueReader(context: RowContext): (cells: string[], quantity: number)
   const { pricing, columns, till } = layout;
   const includesTax = memo((label) => {
     const zone = zoneLabelled(label);
-    return typeof zone === "string" && /^(Europe|Australia|Asia|Atlantic)\//.test(zone);
+    return typeof zone === "string" && /^(Europe|Australia|Asia|Atlantic)\//i.test(zone);
   });
 
   return (cells, quantity) => {

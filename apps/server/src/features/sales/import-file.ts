@@ -1,12 +1,10 @@
-import { addDays } from "@daybake/core/days";
 import { Refusal } from "@daybake/core/refusal";
 import type { FileAnswers } from "@daybake/core/till-files";
 import { describeUnread, type Reading, readSales } from "@daybake/tills";
-import { todayAt } from "../../platform/clock.ts";
 import type { ImportResult } from "../../platform/database/tables/sales.ts";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import type { Services } from "../../platform/services.ts";
-import { type ImportOptions, importLedger, resultOf } from "./import-sales.ts";
+import { type ImportOptions, importLedger, latestSaleDate, resultOf } from "./import-sales.ts";
 import { Ledger } from "./ledger.ts";
 import { planImport } from "./plan-import.ts";
 
@@ -94,8 +92,7 @@ async function readFor(
     answers,
     remembered: new Map(earlier.map((row) => [row.layoutKey, row.answers])),
     zone: store.timezone,
-    // A till in a zone further east can be a day ahead.
-    latest: addDays(todayAt(store, clock), 1),
+    latest: latestSaleDate(store, clock),
     onLine: ledger.add,
     onProgress: (share) => onProgress?.(share * READING_SHARE),
   });

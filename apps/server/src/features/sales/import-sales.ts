@@ -1,5 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { addDays, type Day } from "@daybake/core/days";
 import type { SaleLine } from "@daybake/tills";
+import { type Clock, todayAt } from "../../platform/clock.ts";
 import type { ImportResult } from "../../platform/database/tables/sales.ts";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import type { Services } from "../../platform/services.ts";
@@ -21,6 +23,11 @@ export interface ImportOptions extends Origin {
   onProgress?: (share: number) => void;
   /** Runs in the transaction that makes the import live, and not at all for a repeat. */
   onLive?: (services: Services, result: ImportResult) => Promise<void>;
+}
+
+/** A till in a zone further east can be a day ahead. */
+export function latestSaleDate(store: Store, clock: Clock): Day {
+  return addDays(todayAt(store, clock), 1);
 }
 
 /**

@@ -1,5 +1,6 @@
-import { writeFile } from "node:fs/promises";
+import { truncate, writeFile } from "node:fs/promises";
 import { join } from "node:path";
+import { MAX_TILL_FILE_BYTES } from "@daybake/core/till-files";
 import { expect, test } from "vitest";
 import { dumpTables } from "../../testing/dump.ts";
 import { setup } from "../../testing/setup.ts";
@@ -77,4 +78,25 @@ test("a bad file gets a message that names the cause, and changes nothing", asyn
     });
   }
   expect(await dumpTables(db)).toEqual(before);
+});
+
+test("flags answer a file's questions, and a dry run without a store adds locations up", async () => {
+  const { importing, store, units } = await till();
+  const file = ["Date,What,Qty,Store", "2027-03-08,Bun,4,Quay", "2027-03-08,Bun,9,Hill"];
+  expect((await importing(file)).err).toMatch(/Date, What, Qty, Store\. Pass --item-column NAME/);
+  const item = ["--item-column", "what"];
+  const dry = await importing(file, [...item, "--dry-run"]);
+  expect([JSON.parse(dry.out).units, dry.err]).toEqual([13, expect.stringContaining("Quay, Hill")]);
+  expect((await importing(file, [...item, "--store", store.id])).err).toMatch(/--location NAME/);
+  await importing(file, [...item, "--store", store.id, "--location", "Quay"]);
+  expect(await units()).toEqual([4]);
+  await importing([file[0], "2027-03-08,Bun,2,Quay"], ["--store", store.id, "--replace"]);
+  expect(await units()).toEqual([2]);
+});
+
+test("a file over the limit is refused unread", async () => {
+  const { cli, folder } = await till();
+  await writeFile(join(folder, "huge.csv"), HEADER);
+  await truncate(join(folder, "huge.csv"), MAX_TILL_FILE_BYTES + 1);
+  expect((await cli("import", "huge.csv", "--dry-run")).err).toMatch(/limit of 200 MB/);
 });

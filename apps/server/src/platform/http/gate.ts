@@ -125,12 +125,25 @@ async function admitTablet(c: Context<BaseEnv>): Promise<{ store: Store; tabletI
   return { store, tabletId };
 }
 
+async function admitTill(c: Context<BaseEnv>): Promise<{ store: Store; keyId: string }> {
+  const revoked = () => new Refusal("unauthenticated", "This key has been revoked.");
+  const keyId = tokenId(c, "till");
+  const store = await c.var.services.db
+    .selectFrom("tillKeys")
+    .innerJoin("stores", "stores.id", "tillKeys.storeId")
+    .selectAll("stores")
+    .where("tillKeys.id", "=", keyId)
+    .executeTakeFirstOrThrow(revoked);
+  return { store, keyId };
+}
+
 export const allow = {
   anyone: gate(async () => ({})),
   user: gate(admitUser),
   /** An active owner or manager of the store that the request names. */
   member: (rule: MemberRule = {}) => gate((c) => admitMember(c, rule), rule),
   tablet: gate(admitTablet),
+  till: gate(admitTill),
 };
 
 /** `caller` is the rule's name in `allow`. */

@@ -14,7 +14,7 @@ type Parameters = NonNullable<DescribeRouteOptions["parameters"]>;
 const TOKENS = {
   user: "The token from `POST /auth/verify`.",
   tablet: "The token from `POST /kitchen/pair`.",
-  till: "A store's token for its till.",
+  till: "A store's key, from `daybake till add-key` or the app.",
 };
 
 const storePath = yup.object({ storeId: id("Store").required() });

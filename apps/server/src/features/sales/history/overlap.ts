@@ -38,10 +38,15 @@ function mayBeOneTill(a: { till: string | null }, b: { till: string | null }): b
   return a.till === b.till || a.till === null || b.till === null;
 }
 
+/** Nobody asked for a nightly pull to replace anything, so it leaves an unknown till's sales be. */
+function replaces(whole: Account, earlier: Account): boolean {
+  return whole.source === "square" ? earlier.till === whole.till : mayBeOneTill(earlier, whole);
+}
+
 function standing(accounts: Account[]): Account[] {
   let kept: Account[] = [];
   for (const account of accounts) {
-    if (account.isWhole) kept = kept.filter((earlier) => !mayBeOneTill(earlier, account));
+    if (account.isWhole) kept = kept.filter((earlier) => !replaces(account, earlier));
     // Square's connection and its export time a sale differently, and the connection has them all.
     const isKnown = kept.some(({ source, isWhole, lines, till }) => {
       return source === "square" && isWhole && lines && till === account.till;
