@@ -50,7 +50,7 @@ export async function readMenuFile(bytes: Uint8Array, currency: string): Promise
   });
   const numbers = rows.flatMap(({ cells }) => NUMBERS.map((column) => cells[column] ?? ""));
   // 1.250 could be a thousand and more, except in a currency that has three decimals.
-  const mark = decimalMarkOf(numbers) ?? (currencyDecimals(currency) === 3 ? "." : null);
+  const mark = decimalMarkOf(numbers) ?? (currencyDecimals(currency) === 3 ? "point" : undefined);
   const seen = new Set<string>();
 
   function readCell(column: Column, cell: string): Cell {
