@@ -1,10 +1,11 @@
 import { addDays, type DayRange, daysBetween } from "@daybake/core/days";
-import { type ItemReplay, replay } from "@daybake/planner";
+import type { ItemReplay } from "@daybake/planner";
 import { todayAt } from "../../platform/clock.ts";
 import type { Product } from "../../platform/database/tables/menu.ts";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import type { Services } from "../../platform/services.ts";
 import { plannerInput } from "../sheets/planning/planner-input.ts";
+import { replay } from "../sheets/planning/planner-thread.ts";
 
 const DAYS_REPLAYED = 12 * 7;
 const AVERAGED_WEEKS = 4;
@@ -43,7 +44,7 @@ export async function lookBack(services: Services, store: Store): Promise<LookBa
   if (range.from > to) return null;
 
   const products = new Map(input.products.map((product) => [product.id, product]));
-  const items = replay(input, range).flatMap((item, index) => {
+  const items = (await replay(input, range)).flatMap((item, index) => {
     const product = products.get(item.id);
     const sold = input.items[index]?.sold;
     if (!product || !sold || product.retired) return [];

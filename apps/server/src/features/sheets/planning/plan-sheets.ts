@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import { type Day, type DayRange, daysBetween, eachDay } from "@daybake/core/days";
 import type { LineKind } from "@daybake/core/kitchen-events";
 import type { Opening } from "@daybake/core/stock";
-import { type DayPlan, planDays } from "@daybake/planner";
+import type { DayPlan } from "@daybake/planner";
 import type { Product } from "../../../platform/database/tables/menu.ts";
 import type { Why } from "../../../platform/database/tables/sheets.ts";
 import type { Store } from "../../../platform/database/tables/stores.ts";
@@ -11,6 +11,7 @@ import { carriedStock } from "../../kitchen/carried-stock.ts";
 import { weatherSummary } from "../../weather/known-weather.ts";
 import { type OrderDue, ordersDue } from "./orders.ts";
 import { type PlannerInput, plannerInput } from "./planner-input.ts";
+import { planDays } from "./planner-thread.ts";
 
 export interface PlannedLine {
   productId: string;
@@ -38,7 +39,7 @@ export interface PlannedSheet {
 
 type Stock = Map<string, Map<Day, Opening>>;
 
-function planWithStock(input: PlannerInput, range: DayRange, stock: Stock): DayPlan[] {
+function planWithStock(input: PlannerInput, range: DayRange, stock: Stock): Promise<DayPlan[]> {
   const items = input.items.map((item) => {
     const kept = Array.from(stock.get(item.id) ?? [], ([date, { carriedIn }]) => {
       return [daysBetween(input.firstDay, date), carriedIn] as const;
@@ -91,7 +92,8 @@ export async function planSheets(
   const stock = await carriedStock(services, store.id, range, willOpen);
   const orders = Map.groupBy(await ordersDue(services, store.id, range), (order) => order.date);
 
-  return planWithStock(input, range, stock).map((plan) => {
+  const plans = await planWithStock(input, range, stock);
+  return plans.map((plan) => {
     const date = plan.day;
     const { openShare, hints, events, schoolHoliday } =
       input.calendar[daysBetween(input.firstDay, date)] ?? {};
