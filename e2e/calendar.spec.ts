@@ -1,7 +1,5 @@
 import { putSheet } from "../apps/server/src/testing/kitchen.ts";
-import { expect, screenshots, test } from "./harness/index.ts";
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
+import { button, expect, screenshots, test } from "./harness/index.ts";
 
 test("acceptance 8: a partial closure that closes before it opens is not saved", async ({
   page,
@@ -59,6 +57,7 @@ test("a day takes a note as text, and a hint on a holiday says that it is counte
 
   await button(page, "Busier / slower").click();
   await expect(page.getByText("The sheet already counts Easter Monday.")).toBeVisible();
+  await screenshots(page, "hint");
   await button(page, "Save").click();
   await expect(page.getByText("Noticeably busier")).toBeVisible();
   await screenshots(page, "day");

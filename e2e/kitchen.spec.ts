@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from "../apps/server/src/platform/clock.ts";
 import { putSales, putSheet } from "../apps/server/src/testing/kitchen.ts";
-import { expect, expectAccessible, screenshots, test } from "./harness/index.ts";
+import { button, expect, expectAccessible, screenshots, test } from "./harness/index.ts";
 import { enterPairingCode, pairTablet, sheetLine } from "./harness/kitchen.ts";
 import { readyForOffline } from "./harness/offline.ts";
 
@@ -34,7 +34,6 @@ async function bakery(daybake) {
   return { store, croissant, baguette, sourdough };
 }
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const soldOut = (page, name) => page.getByRole("switch", { name: `Sold out: ${name}` });
 const allSent = (page) => expect(page.getByText("All changes sent").last()).toBeVisible();
 

@@ -1,20 +1,38 @@
 import { HOUR } from "../apps/server/src/platform/clock.ts";
-import { expect, test } from "./harness/index.ts";
+import { daysOf, storeThatSold } from "../apps/server/src/testing/trade.ts";
+import { expect, screenshots, test } from "./harness/index.ts";
 import { pairTablet } from "./harness/kitchen.ts";
 import { readyForOffline } from "./harness/offline.ts";
 
-test("the owner's web app starts offline after one visit", async ({
+test("the sheet, insights and calendar open offline after a cold start", async ({
   page,
   context,
   daybake,
   signIn,
 }) => {
-  const store = await daybake.make.store({ name: "Corner Bakery" });
-  await signIn(store.owner, { path: "/account" });
-  await readyForOffline(page, "Corner Bakery");
+  const store = await storeThatSold(daybake, daysOf(28, 1000), 70);
+  const shown = {
+    Today: page.getByText("Bun", { exact: true }),
+    Insights: page.getByRole("img", { name: "Money lost by week" }).locator("path").first(),
+    Calendar: page.getByRole("button", { name: /29.*Holiday/ }),
+  };
+  const visitEach = async () => {
+    for (const [name, content] of Object.entries(shown)) {
+      await page.getByRole("tab", { name }).click();
+      await expect(content).toBeAttached();
+    }
+  };
+  await signIn(store.owner);
+  await visitEach();
+  await readyForOffline(page, "Easter Monday");
+
+  // Playwright's offline mode can let a request through after a reload.
+  await daybake.stopListening();
   await context.setOffline(true);
   await page.reload();
-  await expect(page.getByRole("heading", { name: "Account" })).toBeVisible();
+  await visitEach();
+  await expect(page.getByText(/Offline · updated \d\d:\d\d/).last()).toBeVisible();
+  await screenshots(page, "offline");
 });
 
 test("a tablet that is left open takes a new build as the day turns, and keeps it offline", async ({

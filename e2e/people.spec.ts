@@ -1,8 +1,7 @@
 import sharp from "sharp";
-import { askForCode, enterCode, expect, screenshots, test } from "./harness/index.ts";
+import { button, askForCode, enterCode, expect, screenshots, test } from "./harness/index.ts";
 
 const AWKWARD = `<b>"Zoë"</b> 🥐 مرحبا`;
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("acceptance 9: a manager cannot remove the owner", async ({ page, daybake, signIn }) => {
   const store = await daybake.make.store();
@@ -19,7 +18,7 @@ test("acceptance 9: a manager cannot remove the owner", async ({ page, daybake, 
   expect(direct.status).toBe(403);
 });
 
-test("a person is added and removed, and their name stays text", async ({
+test("a person is added and swiped away, and their name stays text", async ({
   page,
   daybake,
   signIn,
@@ -28,10 +27,11 @@ test("a person is added and removed, and their name stays text", async ({
   await button(page, "Add a person").click();
   await page.getByRole("textbox", { name: "Name" }).fill(AWKWARD);
   await page.getByRole("textbox", { name: "Email" }).fill("crew@example.com");
+  await screenshots(page, "person");
   await button(page, "Save").click();
   await expect(page.getByText(AWKWARD)).toBeVisible();
   await screenshots(page, "staff");
-  await button(page, `Remove ${AWKWARD}`).click();
+  await page.getByText("Active").dragTo(page.getByText(AWKWARD), { steps: 5 });
   await button(page, "Remove").click();
   await expect(button(page, `Remove ${AWKWARD}`)).toBeHidden();
   await expect(page.getByText("Removed").first()).toBeVisible();
@@ -62,11 +62,16 @@ test("acceptance 11: a display photo appears in the grid under Display", async (
   );
   await button(page, "Upload").click();
   await expect(page.getByText("Can't reach the server")).toBeVisible();
+  await screenshots(page, "add-photo");
   await button(page, "Upload").click();
 
   await expect(button(page, AWKWARD).locator("img")).toHaveJSProperty("naturalWidth", 480);
   await expect(page.getByRole("radio", { name: "Display" })).toBeChecked();
   await screenshots(page, "photos");
+  await button(page, AWKWARD).click();
+  await expect(page.getByRole("button", { name: /Delete/ })).toBeVisible();
+  await screenshots(page, "photo");
+  await button(page, "Back").click();
   await page.getByRole("radio", { name: "Uniform" }).click();
   await expect(page.getByText("No uniform photos yet.")).toBeVisible();
 });
@@ -81,6 +86,7 @@ test("acceptance 12: one of two owners deletes their account and cannot sign in 
   await button(page, "Delete account").click();
   await button(page, "Delete my account").click();
   await expect(page.getByText("Type DELETE in capitals.")).toBeVisible();
+  await screenshots(page, "delete-account");
   await page.getByRole("textbox", { name: "Type DELETE to confirm" }).fill("DELETE");
   await button(page, "Delete my account").click();
   await expect(button(page, "Send code")).toBeVisible();

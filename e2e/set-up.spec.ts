@@ -1,6 +1,5 @@
-import { expect, screenshots, test } from "./harness/index.ts";
+import { button, expect, screenshots, test } from "./harness/index.ts";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const SALES = [
   "Date,Item,Quantity,Unit price",
   "08/03/2027,Croissant,40,1.50",

@@ -9,6 +9,7 @@ import { expectAccessible } from "./accessibility.ts";
 
 export { expect } from "@playwright/test";
 export { expectAccessible } from "./accessibility.ts";
+export { button, chooseFile, field, select } from "./controls.ts";
 export { screenshots, SIZES } from "./screenshots.ts";
 
 interface Fixtures {

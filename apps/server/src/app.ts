@@ -1,3 +1,4 @@
+import { DSN_HEADER, SAMPLE_RATE_HEADER } from "@daybake/core/monitoring";
 import { Refusal } from "@daybake/core/refusal";
 import type { Hono } from "hono";
 import { routePath } from "hono/route";
@@ -19,16 +20,22 @@ export type OnAnswered = (request: {
 
 export function createApp(services: Services, onAnswered?: OnAnswered): Hono<BaseEnv> {
   assertGated(api.routes);
+  const { SENTRY_DSN: dsn, SENTRY_SAMPLE_RATE: sampleRate } = services.config;
   let document: Promise<object> | undefined;
   return router()
-    .use(securityHeaders, async (c, next) => {
+    .use(securityHeaders(dsn), async (c, next) => {
       const started = performance.now();
       c.set("services", services);
       c.header("Cache-Control", "no-store");
+      if (dsn) {
+        c.header(DSN_HEADER, dsn);
+        c.header(SAMPLE_RATE_HEADER, String(sampleRate));
+      }
       await next();
       const ms = performance.now() - started;
       const request = { method: c.req.method, route: routePath(c), status: c.res.status, ms };
       services.log.debug(request, "Request");
+      services.monitor?.reportLatency(request);
       onAnswered?.(request);
     })
     .route("/", api)

@@ -9,6 +9,7 @@ import { makePrivateFolder } from "./platform/files.ts";
 import { createQueues } from "./platform/jobs.ts";
 import type { Log } from "./platform/log.ts";
 import { createMailer, type Mailer } from "./platform/mail/mailer.ts";
+import { startMonitor } from "./platform/monitoring.ts";
 import { loadSecret } from "./platform/secret.ts";
 import type { Services } from "./platform/services.ts";
 
@@ -38,6 +39,7 @@ export async function openServices({
   const secret = await loadSecret(config.DAYBAKE_DATA);
 
   await using opened = new AsyncDisposableStack();
+  const monitor = opened.use(await startMonitor(config));
   const { db, jobOptions } = given.connection ?? (await connect(config, log));
   opened.defer(() => db.destroy());
   await migrate(db);
@@ -54,7 +56,7 @@ export async function openServices({
   await boss.start();
 
   const mailer = given.mailer ?? createMailer(config, log);
-  const services = { db, boss, clock, config, log, mailer, secret };
+  const services = { db, boss, clock, config, log, mailer, monitor, secret };
   await createQueues(services, JOBS);
 
   const kept = opened.move();

@@ -4,6 +4,7 @@ import { RATE_LIMITED } from "@daybake/core/sign-in";
 import type { Api } from "@daybake/server/api";
 import { hc } from "hono/client";
 import { SOMETHING_WENT_WRONG, Unreachable } from "./failure";
+import { noteCall } from "./monitoring";
 import { noteAnswer } from "./network";
 import { SERVER_ADDRESS } from "./server-address";
 
@@ -23,8 +24,10 @@ export function createApiClient({ token, onRejected }: Bearer) {
     if (sentToken) headers.set("Authorization", `Bearer ${sentToken}`);
     const signal = init?.signal ?? AbortSignal.timeout(TIMEOUT_SECONDS * 1000);
 
+    const started = Date.now();
     const response = await fetch(url, { ...init, headers, signal }).catch(unreachable);
     noteAnswer();
+    noteCall(init?.method ?? "GET", started, response);
     if (response.ok || response.status === 304) return response;
 
     const failure = await failureOf(response);

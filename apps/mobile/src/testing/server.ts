@@ -24,7 +24,7 @@ export function newServer() {
     reachable: true,
     /** By "METHOD /path": a body, a `Response`, or a function of the request that gives either. */
     answers: { "GET /me": PROFILE, "PATCH /me/prefs": PROFILE } as Record<string, unknown>,
-    requests: [] as (RequestInit & { route: string })[],
+    requests: [] as (RequestInit & { route: string; url: string })[],
   };
 }
 
@@ -37,7 +37,7 @@ export async function fetchFromServer(
   init: RequestInit = {},
 ): Promise<Response> {
   const route = `${init.method ?? "GET"} ${new URL(url).pathname}`;
-  server.requests.push({ ...init, route });
+  server.requests.push({ ...init, route, url: String(url) });
   if (!server.reachable) throw new TypeError("Network request failed");
   const answer = server.answers[route] ?? refusal(503, "unavailable", `No answer for ${route}.`);
   const body = typeof answer === "function" ? await answer(init) : answer;

@@ -1,5 +1,5 @@
 import { resolve } from "node:path";
-import { choice, email, parse, text, whole } from "@daybake/core/fields";
+import { choice, decimal, email, parse, text, whole } from "@daybake/core/fields";
 import * as yup from "yup";
 
 const MAX_SETTING_LENGTH = 2000;
@@ -44,6 +44,11 @@ const settings = yup.object({
       "Open-Meteo is not free for commercial use. Set WEATHER_KEY, or WEATHER_URL for your own server.";
     return weather === "open-meteo" && !url ? key.required(message) : key;
   }),
+  SENTRY_DSN: setting("SENTRY_DSN").matches(
+    /^https?:\/\/\w+@[\w.:-]+(\/[\w.-]+)*\/\d+$/,
+    "SENTRY_DSN must look like https://KEY@HOST/PROJECT.",
+  ),
+  SENTRY_SAMPLE_RATE: decimal("SENTRY_SAMPLE_RATE", 0, 1).default(0.1),
   SQUARE_URL: address("SQUARE_URL", "https", "http"),
 });
 

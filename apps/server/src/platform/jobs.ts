@@ -71,6 +71,7 @@ async function attempt(services: Services, job: Job, { id, data }: Delivery): Pr
     return { id, status: "completed" };
   } catch (error) {
     services.log.error({ err: error, job: job.name, jobId: id }, "A job failed");
+    services.monitor?.reportError(error);
     return { id, status: "failed", output: { message: String(error) } };
   }
 }

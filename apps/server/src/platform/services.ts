@@ -4,6 +4,7 @@ import type { Config } from "./config.ts";
 import type { Database } from "./database/connection.ts";
 import type { Log } from "./log.ts";
 import type { Mailer } from "./mail/mailer.ts";
+import type { Monitor } from "./monitoring.ts";
 import type { Secret } from "./secret.ts";
 
 /** All that a feature may reach outside itself. Routes, jobs and commands pass it first. */
@@ -14,6 +15,8 @@ export interface Services {
   config: Config;
   log: Log;
   mailer: Mailer;
+  /** Only where crashes are reported. */
+  monitor?: Monitor;
   secret: Secret;
 }
 

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
 import { useSavedPairing } from "@/features/kitchen/use-saved-pairing";
 import { GestureRoot } from "@/platform/gesture-root";
+import { resumeMonitoring } from "@/platform/monitoring";
 import { watchNetwork } from "@/platform/network";
 import { keepShellOffline } from "@/platform/offline-shell";
 import { useSession } from "@/platform/session";
@@ -16,6 +17,7 @@ export function RootLayout(): ReactNode {
   const { paper } = useColors();
   const session = useSession();
   const paired = useSavedPairing();
+  useEffect(resumeMonitoring, []);
   useEffect(keepShellOffline, []);
   const fontsReady = useFontsReady();
   useEffect(watchNetwork, []);
@@ -30,10 +32,13 @@ export function RootLayout(): ReactNode {
         <StatusBar style="auto" />
         {/* Whole groups are guarded, since a guard on a mistyped screen name lets everyone in. */}
         <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={session !== null} redirectTo={paired ? "/kitchen" : "/sign-in"}>
+          <Stack.Protected
+            guard={session !== null}
+            redirectTo={paired ? "kitchen" : "(signed-out)"}
+          >
             <Stack.Screen name="(signed-in)" />
           </Stack.Protected>
-          <Stack.Protected guard={session === null} redirectTo="/">
+          <Stack.Protected guard={session === null} redirectTo="(signed-in)">
             <Stack.Screen name="(signed-out)" />
           </Stack.Protected>
           <Stack.Screen name="kitchen" />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { LockGate } from "@/features/lock/lock-gate";
+import { ResumePhoto } from "@/features/photos/photo-draft";
 import { StoreGate } from "@/features/stores/store-gate";
 import { CachedQueries } from "@/platform/query-cache";
 import { USER_CACHE } from "@/platform/session";
@@ -20,6 +21,7 @@ export function SignedInLayout(): ReactNode {
               <PlainStack />
             </View>
           </View>
+          <ResumePhoto />
         </StoreGate>
       </LockGate>
     </CachedQueries>

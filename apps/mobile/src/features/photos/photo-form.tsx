@@ -13,21 +13,25 @@ import { FormScreen } from "@/ui/form/form";
 import { useForm } from "@/ui/form/use-form";
 import { Column } from "@/ui/layout";
 import { Notice } from "@/ui/notice";
+import { withDraft } from "./photo-draft";
 import { TYPE_OPTIONS, useUploadPhoto } from "./photos";
 
 const CAMERA_DENIED =
   "Daybake may not use the camera. Allow it in Settings, or choose a photo from your library.";
 
 export function PhotoForm(): ReactNode {
-  const type = useLocalSearchParams().type === "uniform" ? "uniform" : "display";
-  const form = useForm(photoDetailsSchema, { type, caption: "" });
+  const { type, caption = "" } = useLocalSearchParams<Partial<PhotoDetails>>();
+  const form = useForm(photoDetailsSchema, {
+    type: type === "uniform" ? type : "display",
+    caption,
+  });
   const upload = useUploadPhoto();
   const [picture, setPicture] = useState<{ id: string; uri: string }>();
   const [trouble, setTrouble] = useState<string>();
 
-  function show(picked: Promise<string | null>): void {
+  function show(pick: () => Promise<string | null>): void {
     setTrouble(undefined);
-    picked.then(
+    withDraft(form.getValues(), pick).then(
       (uri) => uri && setPicture({ id: randomUUID(), uri }),
       () => setTrouble("That photo could not be read. Try another one."),
     );
@@ -40,7 +44,7 @@ export function PhotoForm(): ReactNode {
   }, []);
 
   async function openCamera(): Promise<void> {
-    if (await mayUseCamera()) show(takePhoto());
+    if (await mayUseCamera()) show(takePhoto);
     else setTrouble(CAMERA_DENIED);
   }
 
@@ -73,7 +77,7 @@ export function PhotoForm(): ReactNode {
           label="Choose from library"
           icon={Images}
           variant="secondary"
-          onPress={() => show(choosePhoto())}
+          onPress={() => show(choosePhoto)}
         />
       </Column>
       <ChoiceField form={form} name="type" label="Type" options={TYPE_OPTIONS} />

@@ -24,6 +24,7 @@ export function answerError(error: Error, c: Context<BaseEnv>): Response {
     return c.json(body, STATUS[error.code]);
   }
   c.var.services.log.error({ err: error }, "A request failed");
+  c.var.services.monitor?.reportError(error);
   const outage = outageOf(error);
   if (outage) return answerError(outage, c);
   const body: RefusalBody = { error: "Something went wrong on our side.", code: "internal" };
