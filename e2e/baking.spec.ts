@@ -35,7 +35,9 @@ test("an owner adds a product, edits several, and arranges the sheet", async ({
   signIn,
 }) => {
   const store = await storeThatSold(daybake, daysOf(14, 30));
-  await signIn(store.owner, { path: "/menu/new" });
+  await signIn(store.owner, { path: "/menu" });
+  await button(page, "More").click();
+  await button(page, "Add a product").click();
   await field(page, "Name").fill("bun");
   await field(page, "Section").fill("Cakes");
   await field(page, "Price (EUR)").fill("4,50");
@@ -91,6 +93,7 @@ test("Today points out a new till item, which becomes a six-pack", async ({
   await daybake.request("POST", `/stores/${store.id}/menu/confirm`, store.owner.token);
   const lines = [{ date: "2027-03-09", seconds: 60, item: "Buns x6", quantity: 2, revenue: 10 }];
   await importSales(daybake.services, store, lines, { name: "more.csv", source: "file" });
+  await daybake.runJobs();
   await signIn(store.owner);
   await expect(page.getByText("1 new item on the till")).toBeVisible();
   await look(page, "today-new-item");
@@ -129,7 +132,7 @@ test("a standing order is added, changed and ended", async ({ page, daybake, sig
   await expect(row(page, "20 Bun")).toBeVisible();
   await expect(row(page, "12 Bun")).toContainText("until");
   await look(page, "orders");
-  await button(page, `Remove the order of ${NAME}`).first().click();
+  await button(row(page, "20 Bun").locator(".."), `Remove the order of ${NAME}`).click();
   await button(page, "Remove").click();
   await expect(row(page, "20 Bun")).toBeHidden();
 });

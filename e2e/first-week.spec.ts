@@ -26,7 +26,7 @@ const tillFile = (days) =>
   [
     "Date,Item,Quantity,Unit price",
     ...days.flatMap(({ date, sold }) =>
-      Object.entries(sold).map(([item, units]) => `${date},${item},${units},${PRICE[item]}`),
+      Object.entries(sold).map(([item, units]) => [date, item, units, PRICE[item]].join()),
     ),
   ].join("\n");
 

@@ -22,6 +22,7 @@ test("the sheet, insights and calendar open offline after a cold start", async (
       await expect(content).toBeAttached();
     }
   };
+  await daybake.runJobs();
   await signIn(store.owner);
   await visitEach();
   await readyForOffline(page, "Easter Monday");

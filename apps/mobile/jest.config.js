@@ -21,11 +21,14 @@ function project({
   passWithNoTests: _pass,
   ...preset
 }) {
+  const [babel, options] = preset.transform["\\.[jt]sx?$"];
+  // Jest runs CommonJS, in which `import()` fails.
+  const compile = [babel, { ...options, plugins: ["dynamic-import-node"] }];
   return {
     ...preset,
     roots: ["<rootDir>/src"],
     resolver: "react-native-reanimated/jest/resolver",
-    transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transform: { ...preset.transform, "\\.[jt]sx?$": compile, "\\.mjs$": compile },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED.join("|")})`,
       ...preset.transformIgnorePatterns.slice(1),

@@ -1,21 +1,20 @@
 // Crashes and API latency go where the server sends its own. Without that, the SDK is never loaded.
 import { DSN_HEADER, SAMPLE_RATE_HEADER, scrubReport } from "@daybake/core/monitoring";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { INTEGRATIONS, loadSentry, type Sentry } from "./sentry";
 
 const KEY = "daybake.monitoring";
-
-type Sentry = typeof import("./sentry");
 
 let setting: string | null | undefined;
 let running: Promise<Sentry | undefined> = Promise.resolve(undefined);
 
 async function start(stored: string): Promise<Sentry> {
   const [dsn, sampleRate] = stored.split(" ");
-  const sentry = await import("./sentry");
+  const sentry = await loadSentry();
   sentry.init({
     dsn,
     tracesSampleRate: Number(sampleRate),
-    integrations: (all) => all.filter(({ name }) => sentry.INTEGRATIONS.includes(name)),
+    integrations: (all) => all.filter(({ name }) => INTEGRATIONS.includes(name)),
     // Native crashes do not pass `beforeSend`, and their breadcrumbs would hold addresses.
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,

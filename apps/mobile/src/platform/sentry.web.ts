@@ -1,3 +1,5 @@
-export { captureException, close, init, startInactiveSpan } from "@sentry/browser";
+export function loadSentry(): Promise<typeof import("@sentry/browser")> {
+  return import("@sentry/browser");
+}
 
 export const INTEGRATIONS = ["GlobalHandlers", "LinkedErrors", "Dedupe"];

@@ -24,7 +24,7 @@ import { KIND_NAMES, type LocalEvent, useEvents, useImportEvents, useRemoveEvent
 
 function when({ date, lastDate, yearly }: LocalEvent): string {
   const last = formatDay(lastDate, yearly ? "short" : "full");
-  return date === lastDate ? last : `${formatDay(date, "short")} – ${last}`;
+  return date === lastDate ? last : `${formatDay(date, yearly ? "short" : "medium")} – ${last}`;
 }
 
 export function EventsScreen(): ReactNode {
@@ -47,22 +47,20 @@ export function EventsScreen(): ReactNode {
       back="/account"
       query={query}
       scroll={!query.data}
+      actions={
+        <IconButton
+          label="Import a calendar file"
+          icon={FileUp}
+          onPress={() => setImporting(true)}
+        />
+      }
       footer={
-        <>
-          <Button
-            label="Add an event"
-            icon={Plus}
-            writes
-            onPress={() => router.push("/events/new")}
-          />
-          <Button
-            label="Import a calendar file"
-            icon={FileUp}
-            variant="quiet"
-            writes
-            onPress={() => setImporting(true)}
-          />
-        </>
+        <Button
+          label="Add an event"
+          icon={Plus}
+          writes
+          onPress={() => router.push("/events/new")}
+        />
       }
     >
       <QueryView query={query}>
@@ -95,7 +93,14 @@ export function EventsScreen(): ReactNode {
                 icon={Flag}
                 title="No local events."
                 message="Public holidays are built in. Add markets, festivals and school holidays, and the sheet counts them too."
-              />
+              >
+                <Button
+                  label="Import an .ics file"
+                  variant="secondary"
+                  writes
+                  onPress={() => setImporting(true)}
+                />
+              </Empty>
             }
           />
         )}

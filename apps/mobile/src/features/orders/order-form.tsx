@@ -29,7 +29,7 @@ import { space } from "@/ui/theme";
 import { type Order, useOrders, useSaveOrder } from "./orders";
 
 const QUANTITY_WIDTH = 92;
-const BLANK_LINE = { productId: "", quantity: 1 };
+const BLANK_LINE = { quantity: 1 } as OrderValues["lines"][number];
 const KINDS = [
   { value: false, label: "Pre-order" },
   { value: true, label: "Standing order" },

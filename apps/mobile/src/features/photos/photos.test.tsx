@@ -18,7 +18,7 @@ jest.mock("expo-image-manipulator", () => ({
 // A file's bytes are its own address, so an upload shows which file it read.
 jest.mock("expo-file-system", () => ({
   File: function (uri) {
-    this.bytes = async () => Uint8Array.from(uri, (letter) => letter.charCodeAt(0));
+    this.arrayBuffer = async () => Uint8Array.from(uri, (letter) => letter.charCodeAt(0)).buffer;
   },
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
@@ -52,13 +52,14 @@ test("a HEIC photo goes up as a JPEG's raw bytes, and a retry keeps its id", asy
 
   server.reachable = false;
   await press("Upload");
-  await screen.findByText(/reach the server/);
+  await pass(0);
+  expect(screen.getByText(/reach the server/)).toBeOnTheScreen();
   server.reachable = true;
   server.answers["POST /photos"] = {};
   await press("Upload");
   await pass(0);
   const [first, second] = uploads();
-  expect(String.fromCharCode(...second.body)).toBe("file:///photo.heic.jpeg");
+  expect(String.fromCharCode(...new Uint8Array(second.body))).toBe("file:///photo.heic.jpeg");
   expect(second.url).toMatch(/id=[\da-f-]{36}/);
   expect(second.url).toBe(first.url);
 });

@@ -34,7 +34,7 @@ function adviceOnLeftovers(store: Store, { product, sold, days, strayed }: Case)
   if (cost === null) return "Enter its cost, so that Daybake can weigh its leftovers.";
   return (stance ?? store.stance) === "less-waste"
     ? "Its sales swing widely. Make it on its best weekdays only."
-    : `Set it to “${STANCE_NAMES["less-waste"]}”.`;
+    : `Much of it is thrown away. Set it to “${STANCE_NAMES["less-waste"]}”.`;
 }
 
 function adviceOnSellOuts(store: Store, { product, sold, strayed }: Case): string {
