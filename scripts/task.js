@@ -29,6 +29,7 @@ const tasks = {
     await (await import("./build-package.js")).buildPackage();
   },
   "test:unit": (args) => run("vitest", ["run", ...args]),
+  "test:faults": (args) => run("vitest", ["run", "--mode", "faults", ...args]),
   "test:native": (args) => run("jest", args, { cwd: "apps/mobile" }),
   "test:acceptance": async (args) => {
     await perform("build:web");

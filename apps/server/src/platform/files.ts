@@ -4,8 +4,8 @@ import { dirname, join } from "node:path";
 
 const UNFINISHED = ".part";
 
-/** No file may take a disk's last bytes: without room for its log, the database stops. */
-export const RESERVED_BYTES = 100 * 1024 * 1024;
+/** More than the largest upload, so that none can leave the database without room for its log. */
+export const RESERVED_BYTES = 256 * 1024 * 1024;
 
 export async function freeBytes(path: string): Promise<number> {
   const { bavail, bsize } = await statfs(path);

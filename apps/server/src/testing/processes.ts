@@ -26,9 +26,10 @@ export async function emptyInstallation(
   return { DAYBAKE_DATA: folder, DATABASE_URL: database?.url, PORT: "0" };
 }
 
-/** Starts the command, and kills it at the test's end if it still runs. */
+/** Starts the command, and kills it at the test's end if it still runs. `RUN_UNDER` wraps it. */
 export function start(env: Env, ...args: string[]) {
-  const child = spawn(process.execPath, [MAIN, ...args], { env: { ...process.env, ...env } });
+  const [command, ...rest] = [...(env.RUN_UNDER?.split(" ") ?? []), process.execPath, MAIN];
+  const child = spawn(command, [...rest, ...args], { env: { ...process.env, ...env } });
   const printed = { out: "", err: "" };
   child.stdout.setEncoding("utf8").on("data", (text: string) => (printed.out += text));
   child.stderr.setEncoding("utf8").on("data", (text: string) => (printed.err += text));

@@ -9,7 +9,7 @@ import { openMessages } from "../support/operator.ts";
 /** Longer than the busiest night keeps a job waiting. */
 const MAX_JOB_LAG_SECONDS = 15 * 60;
 const MAIL_OVERDUE_AFTER = 5 * MINUTE;
-const LOW_DISK_BYTES = 10 * RESERVED_BYTES;
+const LOW_DISK_BYTES = 4 * RESERVED_BYTES;
 
 export interface QueueStatus {
   name: string;

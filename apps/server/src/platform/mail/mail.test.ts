@@ -1,9 +1,7 @@
-import { once } from "node:events";
-import { simpleParser } from "mailparser";
 import { pino } from "pino";
-import { SMTPServer } from "smtp-server";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { setup } from "../../testing/setup.ts";
+import { smtpServer } from "../../testing/smtp.ts";
 import { MINUTE } from "../clock.ts";
 import { readConfig } from "../config.ts";
 import { letter } from "./letter.ts";
@@ -11,22 +9,8 @@ import { createMailer } from "./mailer.ts";
 import { sendMail } from "./outbox.ts";
 
 async function withSmtp() {
-  const smtp = { down: false, received: [] };
-  const server = new SMTPServer({
-    disabledCommands: ["AUTH", "STARTTLS"],
-    disableReverseLookup: true,
-    onConnect: (_session, done) => done(smtp.down ? new Error("Down for now") : null),
-    onData: (stream, _session, done) => {
-      void simpleParser(stream).then((mail) => smtp.received.push(mail) && done());
-    },
-  });
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => server.close());
-  const SMTP_URL = `smtp://127.0.0.1:${server.server.address().port}`;
-  return {
-    ...(await setup({ env: { SMTP_URL, MAIL_FROM: "Daybake <sheets@example.com>" } })),
-    smtp,
-  };
+  const smtp = await smtpServer();
+  return { ...(await setup({ env: smtp.env })), smtp };
 }
 
 const hello = {

@@ -3,7 +3,8 @@ import type { Log } from "../log.ts";
 
 /** Delivers one message now, or throws. Features use `sendMail`, which adds the retries. */
 export interface Mailer {
-  send(to: string, subject: string, html: string, text: string): Promise<void>;
+  /** A mail that is sent again has the same `id`, by which a mailbox can drop the repeat. */
+  send(to: string, subject: string, html: string, text: string, id?: string): Promise<void>;
 }
 
 const SMTP_TIMEOUT_MS = 20_000;
@@ -24,6 +25,7 @@ function localMailer(log: Log): Mailer {
 }
 
 function smtpMailer(url: string, from: string): Mailer {
+  const domain = /@([\w.-]+)>?$/.exec(from)?.[1] ?? "localhost";
   const transport = import("nodemailer").then(({ createTransport }) => {
     return createTransport({
       url,
@@ -32,10 +34,10 @@ function smtpMailer(url: string, from: string): Mailer {
     });
   });
   return {
-    send: async (to, subject, html, text) => {
-      await (
-        await transport
-      ).sendMail({ from, to: { name: "", address: to }, subject, html, text });
+    send: async (address, subject, html, text, id) => {
+      const to = { name: "", address };
+      const messageId = id && `<${id}@${domain}>`;
+      await (await transport).sendMail({ from, to, subject, html, text, messageId });
     },
   };
 }

@@ -39,7 +39,7 @@ export const deliverMail: Job<{ id: string }> = {
     const read = (body: string): string => (mail.sealed ? unseal(secret, body) : body);
     const update = db.updateTable("outbox").where("id", "=", id);
     try {
-      await mailer.send(mail.recipient, mail.subject, read(mail.html), read(mail.text));
+      await mailer.send(mail.recipient, mail.subject, read(mail.html), read(mail.text), id);
     } catch (error) {
       await update.set({ lastError: String(error) }).execute();
       throw error;
