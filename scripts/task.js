@@ -41,6 +41,7 @@ const tasks = {
       await perform(name);
     }
   },
+  "first-release": () => run("node", ["scripts/first-release.ts"]),
   bench: (args) => run("node", ["bench/main.ts", ...args]),
 };
 

@@ -2,7 +2,7 @@
 import { randomUUID } from "node:crypto";
 import * as fc from "fast-check";
 import { sql } from "kysely";
-import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { api } from "./api.ts";
 import { DAY } from "./platform/clock.ts";
 import { endpointsOf } from "./platform/http/endpoints.ts";
@@ -13,12 +13,22 @@ import { salesFile, smallJpeg } from "./testing/files.ts";
 import { forbidden, ODD_VALUES, placesIn, plausible, withValueAt } from "./testing/fuzz.ts";
 import { kitchenEvent } from "./testing/kitchen.ts";
 import { livedInStore } from "./testing/lived-in.ts";
+import { openSquare } from "./testing/square.ts";
 
 const RUNS = Number(process.env.FUZZ_RUNS ?? 20);
 const TODAY = TEST_NOW.slice(0, 10);
-// Rows are made before they are read, and deleted last.
-const ORDER = ["POST", "PUT", "PATCH", "GET", "DELETE"];
-const FILES = [await smallJpeg(), salesFile(["Bun", "Tart"], "2027-01-20", 3)];
+/** How many times as long to go on for a route that has refused everything so far. */
+const PATIENCE = 5;
+// Changes meet the store as it was set up, reads meet all that was added, and deletions come last.
+const ORDER = ["PUT", "PATCH", "POST", "GET", "DELETE"];
+const FILES = [
+  await smallJpeg(),
+  salesFile(["Bun", "Tart"], "2027-01-20", 3),
+  Buffer.from("name,section,price,cost,batch\nScone,Cakes,2.50,0.80,6\n"),
+  Buffer.from(
+    "BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:Fair\nDTSTART:20270320\nEND:VEVENT\nEND:VCALENDAR\n",
+  ),
+];
 const NOT_OBJECTS = ["", "{", "null", "[]", '"text"', "\0", "[".repeat(100_000), '{"__proto__":1}'];
 
 const { paths } = await openApiDocument(api.routes, TODAY);
@@ -26,19 +36,26 @@ const endpoints = endpointsOf(api.routes, TODAY).toSorted((a, b) => {
   return ORDER.indexOf(a.method) - ORDER.indexOf(b.method);
 });
 
+const opened = new AsyncDisposableStack();
 let daybake;
 let store;
 
 beforeAll(async () => {
-  // No generated address is ever called: every outside service turns the caller away.
-  vi.stubGlobal("fetch", async () => Response.json({}, { status: 401 }));
-  daybake = await openTestDaybake({ env: { TRUSTED_PROXIES: "1" } });
+  const { url: SQUARE_URL } = opened.use(await openSquare());
+  daybake = opened.use(await openTestDaybake({ env: { TRUSTED_PROXIES: "1", SQUARE_URL } }));
   store = await livedInStore(daybake);
 });
-afterAll(() => daybake[Symbol.asyncDispose]());
+afterAll(() => opened.disposeAsync());
 
-/** The kitchen's events are checked one by one, past the route's schema. */
+/** For routes that check more than their schema says, so that no generated body gets far. */
 function knownBody({ path }) {
+  if (path === "/till/sales") {
+    return {
+      lines: [
+        { soldAt: "2027-03-09T10:00:00Z", item: "Bun", quantity: 2, total: 3, receipt: "A1" },
+      ],
+    };
+  }
   if (path !== "/kitchen/events") return undefined;
   const productId = store.bun.id;
   const events = [
@@ -147,14 +164,13 @@ describe.for(endpoints)("$method $path", (endpoint) => {
 
     // The request that got furthest is the one to spoil, a field at a time.
     const answered = [];
-    for (const request of distinct(await fc.sample(requests, { numRuns: RUNS }))) {
+    for (const request of distinct(await fc.sample(requests, { numRuns: PATIENCE * RUNS }))) {
+      if (answered.length >= RUNS && answered.some(({ rank }) => rank < 300)) break;
       const { status } = await send(request);
       answered.push({ request, rank: status === 400 ? 600 : status });
     }
     const [{ request: best, rank }] = answered.toSorted((a, b) => a.rank - b.rank);
     const sound = { ...best, body: knownBody(endpoint) ?? best.body };
-    if (process.env.DBG && rank >= 300)
-      console.log("UNREACHED", endpoint.method, endpoint.path, (await send(sound)).body);
 
     const fields = { ...sound, body: endpoint.json && sound.body };
     for (const place of placesIn(fields).filter((path) => path.length > 1)) {

@@ -98,7 +98,10 @@ export function lastDay(field: yup.StringSchema, first: string) {
   return field
     .nullable()
     .test("order", "The last day cannot be before the first.", (last, { parent }) => {
-      return !last || last >= parent[first];
+      // A first day that is no date has an error of its own.
+      return (
+        !last || typeof parent[first] !== "string" || !isDay(parent[first]) || last >= parent[first]
+      );
     });
 }
 

@@ -39,6 +39,14 @@ test("a second server on one PGlite folder is refused, and a killed one leaves n
   expect((await fetch(`${url}/health`)).status).toBe(200);
 });
 
+test.for([["worker"], ["serve", "--no-jobs"]])(
+  "running the jobs apart is refused on PGlite: %s",
+  async (args) => {
+    const { exitCode, err } = await run(await onPglite(), ...args);
+    expect([exitCode, err]).toEqual([1, expect.stringContaining("need DATABASE_URL")]);
+  },
+);
+
 test("a bad setting is named", async () => {
   const { exitCode, err } = await run({ ...(await onPglite()), PORT: "eighty" }, "serve");
   expect({ exitCode, err }).toEqual({ exitCode: 1, err: "daybake: PORT must be a number.\n" });

@@ -6,5 +6,7 @@ const STANDARD_ERROR = 2;
 
 /** One JSON object a line. Standard output is left to a command's result. */
 export function createLog(level: string): Log {
-  return pino({ level, timestamp: pino.stdTimeFunctions.isoTime }, destination(STANDARD_ERROR));
+  // With the log on a full disk, an unheard error would end the process.
+  const stream = destination(STANDARD_ERROR).on("error", () => {});
+  return pino({ level, timestamp: pino.stdTimeFunctions.isoTime }, stream);
 }

@@ -100,7 +100,7 @@ export function plausible(schema: JsonSchema, name: string, world: World): fc.Ar
   return fc.oneof(
     { weight: ids.length > 0 ? 40 : 0, arbitrary: fc.nat().map((at) => ids[at % ids.length]) },
     { weight: 4, arbitrary: fresh(schema, name, world) },
-    { weight: isNullable(schema) ? 1 : 0, arbitrary: fc.constant(null) },
+    { weight: isNullable(schema) ? 3 : 0, arbitrary: fc.constant(null) },
   );
 }
 

@@ -22,6 +22,12 @@ export async function livedInStore(daybake: TestDaybake) {
   await putOrder(daybake, store.bun, { date: addDays(today, 1), quantity: 12 });
   await post(`${base}/closures`, { date: addDays(today, 3), kind: "full" });
   await post(`${base}/hints`, { date: addDays(today, 2), direction: "busier", size: "small" });
+  await post(`${base}/events`, {
+    kind: "holiday",
+    effect: "busier",
+    title: "Fair",
+    date: addDays(today, 4),
+  });
   await post("/support", { body: "Can we add a second tablet?" });
   await post(`/photos?storeId=${store.id}&id=${randomUUID()}&type=display`, await smallJpeg());
   await post(`${base}/uploads?name=tarts.csv`, salesFile(["Tart"], addDays(today, -40), 7));

@@ -91,5 +91,14 @@ export function rowFactories(services: Services) {
     return { id, token: issueToken(secret, "tablet", id) };
   }
 
-  return { member, store, product, tablet };
+  async function till(store: Store): Promise<{ id: string; token: string }> {
+    const { id } = await db
+      .insertInto("tillKeys")
+      .values({ storeId: store.id, name: "Till", createdAt: clock.now() })
+      .returning("id")
+      .executeTakeFirstOrThrow();
+    return { id, token: issueToken(secret, "till", id) };
+  }
+
+  return { member, store, product, tablet, till };
 }

@@ -1,16 +1,19 @@
 import { readdir } from "node:fs/promises";
 import { Refusal } from "@daybake/core/refusal";
-import { after, HOUR } from "../../platform/clock.ts";
+import { after, DAY, HOUR } from "../../platform/clock.ts";
 import type { ImportResult } from "../../platform/database/tables/sales.ts";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import { hasCode } from "../../platform/files.ts";
 import { enqueue, EVERY_MINUTE, type Job } from "../../platform/jobs.ts";
+import { outageOf } from "../../platform/outages.ts";
 import { atomically, type Services } from "../../platform/services.ts";
 import { findStore } from "../stores/find-store.ts";
 import { eraseUpload, findUpload, readUpload, uploadsFolder } from "./uploads.ts";
 import { importFile } from "./import-file.ts";
 
 const KEPT_FOR = HOUR;
+/** A confirmed file has been promised, so it outlasts a server that was off. */
+const KEPT_IF_CONFIRMED = 7 * DAY;
 const PROGRESS_STEP = 0.04;
 const UUID_LENGTH = 36;
 
@@ -75,6 +78,8 @@ export const importUpload: Job<{ id: string; replace: boolean }> = {
       });
       await markDone(services, result);
     } catch (err) {
+      // The job is tried again, and its file is kept until then.
+      if (outageOf(err)) throw err;
       const isRefusal = err instanceof Refusal;
       if (!isRefusal) services.log.error({ err }, "An import failed");
       const error = isRefusal ? err.message : "Something went wrong, and nothing was imported.";
@@ -97,7 +102,12 @@ export const sweepUploads: Job = {
       if (hasCode(error, "ENOENT")) return [];
       throw error;
     });
-    await db.deleteFrom("uploads").where("touchedAt", "<", after(clock.now(), -KEPT_FOR)).execute();
+    const ago = (length: number): Date => after(clock.now(), -length);
+    await db
+      .deleteFrom("uploads")
+      .where("touchedAt", "<", ago(KEPT_FOR))
+      .where((eb) => eb("status", "<>", "importing").or("touchedAt", "<", ago(KEPT_IF_CONFIRMED)))
+      .execute();
     const open = await db
       .selectFrom("uploads")
       .select("id")
