@@ -26,7 +26,7 @@ const FILES = [
   salesFile(["Bun", "Tart"], "2027-01-20", 3),
   Buffer.from("name,section,price,cost,batch\nScone,Cakes,2.50,0.80,6\n"),
   Buffer.from(
-    "BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:Fair\nDTSTART:20270320\nEND:VEVENT\nEND:VCALENDAR\n",
+    "BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:Fair\nDTSTART;VALUE=DATE:20270320\nEND:VEVENT\nEND:VCALENDAR\n",
   ),
 ];
 const NOT_OBJECTS = ["", "{", "null", "[]", '"text"', "\0", "[".repeat(100_000), '{"__proto__":1}'];
