@@ -12,7 +12,7 @@ const USUAL_HOURS: Hours = { opens: 7 * 60, closes: 18 * 60 };
 export interface PlannerCalendar {
   /** One for each day of the range. */
   days: CalendarDay[];
-  /** The share of a day's trade that had passed at a minute of it. */
+  /** The share of a day's trade that had passed at a minute of it, for a till that gives no times. */
   tradePassedAt(this: void, index: number, minute: number): number;
 }
 
@@ -37,15 +37,22 @@ export async function plannerCalendar(
     .where((eb) => eb.between("date", range.from, lastReported))
     .where((eb) => eb.or([eb("salesTotal", "=", 0), eb("closedCheck", "=", "asked")]))
     .execute();
-  const { ofStore: pace } = await readPaces(services, store.id, lastReported);
 
   const hoursOf = known.map(({ hours }) => (hours ? openMinutes(hours) : undefined));
   const regular = new Map(week.map((hours) => [hours.weekday, openMinutes(hours)]));
   const odd = new Map(oddDays.map((day) => [day.date, day]));
 
-  function openShare(date: Day, hours: Hours | undefined): number {
+  function isIrregular(date: Day, hours: Hours | undefined): hours is Hours {
     const usual = regular.get(weekdayOf(date));
-    if (!hours || (hours.opens === usual?.opens && hours.closes === usual.closes)) return 1;
+    return hours !== undefined && (hours.opens !== usual?.opens || hours.closes !== usual.closes);
+  }
+  // It is the dearest query here, and the figures have already put it to the sell-outs.
+  const needsPace = known.some(({ date }, index) => isIrregular(date, hoursOf[index]));
+  const pace = needsPace ? (await readPaces(services, store.id, lastReported)).ofStore : null;
+
+  function openShare(date: Day, hours: Hours | undefined): number {
+    if (!isIrregular(date, hours)) return 1;
+    const usual = regular.get(weekdayOf(date));
     // Open hours in which nothing has ever sold are still not a closed day.
     return Math.max(shareWithin(pace ?? evenPace(usual ?? USUAL_HOURS), hours, usual), 0.01);
   }
@@ -64,7 +71,7 @@ export async function plannerCalendar(
     })),
     tradePassedAt(index, minute) {
       const hours = hoursOf[index];
-      return tradePassed(pace ?? evenPace(hours ?? USUAL_HOURS), minute, hours);
+      return tradePassed(evenPace(hours ?? USUAL_HOURS), minute, hours);
     },
   };
 }
