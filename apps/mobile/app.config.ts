@@ -10,17 +10,26 @@ const config: ExpoConfig = {
   version: "0.1.0",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false },
-infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APP_ID,
     // All that the phone holds is a cache of the server.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: STAMP },
     // Libraries ask for these, and Daybake has no use for them.
-    blockedPermissions: ["SYSTEM_ALERT_WINDOW", "VIBRATE", "READ_MEDIA_IMAGES", "READ_EXTERNAL_STORAGE"].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      "SYSTEM_ALERT_WINDOW",
+      "VIBRATE",
+      "READ_MEDIA_IMAGES",
+      "READ_EXTERNAL_STORAGE",
+    ].map((name) => `android.permission.${name}`),
   },
   web: { output: "single" },
   experiments: { baseUrl: "/app" },

@@ -12,9 +12,13 @@ function manifests() {
 
 function androidPermissions() {
   const own = manifests().android.manifest.manifest["uses-permission"].map(({ $ }) => $);
-  const blocked = own.filter((each) => each["tools:node"] === "remove").map((each) => each["android:name"]);
+  const blocked = own
+    .filter((each) => each["tools:node"] === "remove")
+    .map((each) => each["android:name"]);
   // The build merges in each library's own manifest.
-  const libraries = globSync("../../node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml").flatMap((file) => {
+  const libraries = globSync(
+    "../../node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml",
+  ).flatMap((file) => {
     return readFileSync(file, "utf8").match(/android\.permission\.\w+/g) ?? [];
   });
   const all = new Set([...own.map((each) => each["android:name"]), ...libraries]);

@@ -78,6 +78,8 @@ export function localDay(date: Date): Day {
 const DAY_STYLES = {
   /** 6 Jan */
   short: { day: "numeric", month: "short" },
+  /** 6 Jan 2027 */
+  dated: { day: "numeric", month: "short", year: "numeric" },
   /** Wed 6 Jan */
   medium: { weekday: "short", day: "numeric", month: "short" },
   /** Wednesday 6 January */
@@ -98,8 +100,8 @@ export function formatDay(day: Day, style: keyof typeof DAY_STYLES = "medium"): 
   return format.format(localDate(day));
 }
 
-export function formatDayRange({ from, to }: DayRange): string {
-  return `${formatDay(from, "short")} – ${formatDay(to, "short")}`;
+export function formatDayRange({ from, to }: DayRange, { withYear = false } = {}): string {
+  return `${formatDay(from, "short")} – ${formatDay(to, withYear ? "dated" : "short")}`;
 }
 
 export function formatWeekday(weekday: Weekday, length: "long" | "short" = "long"): string {

@@ -11,12 +11,9 @@ import UserX from "lucide-react-native/icons/user-x";
 import Users from "lucide-react-native/icons/users";
 import type { RowProps } from "@/ui/row";
 
-export interface AccountLink extends Pick<RowProps, "title" | "detail" | "icon" | "href" | "tone"> {
-  /** Shown only to a user who has more than one store. */
-  severalStores?: boolean;
-}
+export type AccountLink = Pick<RowProps, "title" | "detail" | "icon" | "href" | "tone">;
 
-/** The screens that Account leads to. A section without rows is left out. */
+/** The screens that Account leads to. */
 export const ACCOUNT_LINKS: Record<"baking" | "store" | "help", AccountLink[]> = {
   baking: [
     { title: "Menu", icon: BookOpen, href: "/menu" },

@@ -56,12 +56,9 @@ export function AccountScreen(): ReactNode {
 }
 
 function Links({ title, links }: { title: string; links: AccountLink[] }): ReactNode {
-  const hasSeveralStores = useProfile().stores.length > 1;
-  const shown = links.filter(({ severalStores }) => hasSeveralStores || !severalStores);
-  if (shown.length === 0) return null;
   return (
     <Section title={title}>
-      {shown.map((link) => (
+      {links.map((link) => (
         <Row key={link.title} {...link} />
       ))}
     </Section>

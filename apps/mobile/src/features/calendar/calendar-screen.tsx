@@ -14,7 +14,7 @@ import { Text } from "@/ui/text";
 import { useWeeks } from "./calendar";
 import { ClosedCheckBanner } from "./closed-check-banner";
 import { DayActions } from "./day-actions";
-import { describeHours, happeningsOn, MARKERS } from "./markers";
+import { describeHours, MARKERS, startingOn } from "./markers";
 import { MonthGrid } from "./month-grid";
 
 export function CalendarScreen(): ReactNode {
@@ -55,8 +55,8 @@ function ComingUp(): ReactNode {
   return (
     <Section title="Coming up">
       <Row title="Today" value={describeHours(today)} href={`/days/${today.date}`} />
-      {days.flatMap((day) =>
-        happeningsOn(day).map(({ marker, title }, index) => (
+      {days.flatMap((day, at) =>
+        startingOn(day, days[at - 1]).map(({ marker, title }, index) => (
           <Row
             key={`${day.date} ${index}`}
             icon={MARKERS[marker]}

@@ -65,3 +65,9 @@ export function describeHours({ open, hours }: CalendarDay): string {
   if (!open) return "Closed";
   return hours ? `Open ${formatHours(hours)}` : "Open";
 }
+
+/** Leaves out what merely goes on from the day before, such as a school holiday's second day. */
+export function startingOn(day: CalendarDay, dayBefore?: CalendarDay): Happening[] {
+  const goingOn = new Set(dayBefore?.events.map(({ id }) => id));
+  return happeningsOn({ ...day, events: day.events.filter(({ id }) => !goingOn.has(id)) });
+}

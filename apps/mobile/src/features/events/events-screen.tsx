@@ -10,7 +10,7 @@ import { Button, IconButton } from "@/ui/button";
 import { Dialog } from "@/ui/dialog";
 import { Form } from "@/ui/form/form";
 import { useForm } from "@/ui/form/use-form";
-import { formatCount, formatDay, joined } from "@/ui/format";
+import { formatCount, formatDay, formatDayRange, joined } from "@/ui/format";
 import { GroupedList } from "@/ui/grouped-list";
 import { Column } from "@/ui/layout";
 import { QueryView } from "@/ui/query-view";
@@ -23,8 +23,8 @@ import { KindFields } from "./event-form";
 import { KIND_NAMES, type LocalEvent, useEvents, useImportEvents, useRemoveEvent } from "./events";
 
 function when({ date, lastDate, yearly }: LocalEvent): string {
-  const last = formatDay(lastDate, yearly ? "short" : "full");
-  return date === lastDate ? last : `${formatDay(date, yearly ? "short" : "medium")} – ${last}`;
+  if (date === lastDate) return formatDay(date, yearly ? "short" : "full");
+  return formatDayRange({ from: date, to: lastDate }, { withYear: !yearly });
 }
 
 export function EventsScreen(): ReactNode {

@@ -6,6 +6,7 @@ import { useStore } from "@/features/stores/use-store";
 import { Button } from "@/ui/button";
 import { formatDay, formatDayRange, formatPercent } from "@/ui/format";
 import { Column, Split } from "@/ui/layout";
+import { Notice } from "@/ui/notice";
 import { QueryView } from "@/ui/query-view";
 import { Row } from "@/ui/row";
 import { Screen } from "@/ui/screen";
@@ -33,13 +34,16 @@ function PlusInsights(): ReactNode {
     <Screen title="Insights" subtitle={useStore().name} query={query} width="wide">
       <ClosedCheckBanner />
       <QueryView query={query}>
-        {({ sevenDays, weeks }) => (
+        {({ lastReported, sevenDays, weeks }) => (
           <Split>
             <Column gap="xl">
+              {(lastReported ?? "") < sevenDays.from && <NoRecentSales last={lastReported} />}
               <Section title="7 days" aside={formatDayRange(sevenDays)} spaced>
                 <PeriodFigures period={sevenDays} />
               </Section>
-              <SoldOutEarly sellOuts={sevenDays.soldOut} />
+              {(sevenDays.sales !== null || sevenDays.soldOut.length > 0) && (
+                <SoldOutEarly sellOuts={sevenDays.soldOut} />
+              )}
               <LookCloser />
             </Column>
             <TwelveWeeks weeks={weeks} />
@@ -47,6 +51,17 @@ function PlusInsights(): ReactNode {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function NoRecentSales({ last }: { last: string | null }): ReactNode {
+  return (
+    <Notice
+      title={last ? `The last sales are from ${formatDay(last, "full")}.` : "No sales yet."}
+      message="These figures come from the till's sales and the kitchen's closing counts."
+    >
+      <Button label="Bring in sales" variant="secondary" onPress={() => router.push("/import")} />
+    </Notice>
   );
 }
 

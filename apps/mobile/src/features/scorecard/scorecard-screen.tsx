@@ -31,7 +31,7 @@ function PlusScorecard(): ReactNode {
   return (
     <Screen
       title="Scorecard"
-      subtitle={card && formatDayRange(card)}
+      subtitle={card && formatDayRange(card, { withYear: true })}
       back="/insights"
       query={query}
       width="wide"

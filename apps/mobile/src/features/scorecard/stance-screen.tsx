@@ -65,8 +65,8 @@ function WouldHaveMeant({ past }: { past: NonNullable<Stances["past"]> }): React
     <>
       {past.stances.some(({ wastePercent }) => wastePercent !== null) && (
         <Section
-          title="On your own sales"
-          aside={formatDayRange(past)}
+          title="Your sales"
+          aside={formatDayRange(past, { withYear: true })}
           note="Each day planned again with only what was known that morning. Leftovers are at cost and missed sales at full price, though many customers take something else."
         >
           <Table

@@ -50,7 +50,13 @@ export async function readInsights(services: Services, store: Store) {
         .map((sellOut) => ({ date, ...sellOut }))
         .toSorted((a, b) => a.at.localeCompare(b.at));
     });
+  const { lastReported } = await services.db
+    .selectFrom("dayStats")
+    .select((eb) => eb.fn.max<Day | null>("date").as("lastReported"))
+    .where("storeId", "=", store.id)
+    .executeTakeFirstOrThrow();
   return {
+    lastReported,
     sevenDays: { ...summary(days, week), soldOut },
     weeks: weeks.map((range) => summary(days, range)),
   };

@@ -31,15 +31,12 @@ export function editMenu<Result>(
       .execute();
     const menu = new MenuEdit(services, store, await readMenu(services, store.id), unmatched);
     const result = await work(menu, services);
-    const since = menu.reachesThePast ? ALL_HISTORY : todayAt(store, services.clock);
-    await storeChanged(services, store.id, since);
+    await storeChanged(services, store.id, todayAt(store, services.clock));
     return result;
   });
 }
 
 export class MenuEdit {
-  /** Whether past figures must be worked out again. */
-  reachesThePast = false;
   readonly #services: Services;
   readonly #store: Store;
   readonly #byId = new Map<string, Product>();
@@ -95,7 +92,7 @@ export class MenuEdit {
         .set({ productId: product.id, reviewed: true, dormant: false })
         .where("id", "=", tillItemId)
         .execute();
-      this.reachesThePast = true;
+      await storeChanged(this.#services, this.#store.id, ALL_HISTORY);
     }
     return product;
   }
@@ -158,7 +155,21 @@ export class MenuEdit {
         .where("productId", "=", productId)
         .where(column, "is", null)
         .executeTakeFirstOrThrow();
-      if (numUpdatedRows > 0) this.reachesThePast = true;
+      if (numUpdatedRows > 0) await this.#revalue(productId, column);
     }
+  }
+
+  /** A cost only values leftovers, which a new store has on few of its days. */
+  async #revalue(productId: string, column: "price" | "cost"): Promise<void> {
+    const storeId = this.#store.id;
+    const first = await this.#services.db
+      .selectFrom("productDays")
+      .select("date")
+      .where((eb) => eb.and({ storeId, productId }))
+      .$if(column === "cost", (query) => query.where("discarded", "is not", null))
+      .orderBy("date")
+      .limit(1)
+      .executeTakeFirst();
+    if (first) await storeChanged(this.#services, storeId, first.date);
   }
 }

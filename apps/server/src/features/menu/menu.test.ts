@@ -52,6 +52,7 @@ test("a cost that was unknown reaches back once, and a later change does not", a
   await db.updateTable("products").set({ cost: null }).execute();
   const setCost = (cost) => call("PATCH", "/menu", { products: [{ id: store.bun.id, cost }] });
   const firstDay = async () => (await call("GET", "/weeks/2027-03-01")).body.days[0].leftoverCost;
+  expect(await firstDay()).toBe(10 * 30);
   await setCost(40);
   expect(await firstDay()).toBe(10 * 40);
 

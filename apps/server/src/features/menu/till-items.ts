@@ -5,6 +5,7 @@ import { sql } from "kysely";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import { notFound } from "../../platform/http/errors.ts";
 import { atomically, type Services } from "../../platform/services.ts";
+import { ALL_HISTORY, storeChanged } from "../changes/refresh.ts";
 import { guessSection, tidyName } from "../sales/proposals/sections.ts";
 import { editMenu } from "./edit-menu.ts";
 
@@ -48,7 +49,8 @@ export function matchTillItem(
   id: number,
   { productId, multiplier }: TillItemMatch,
 ): Promise<void> {
-  return editMenu(outer, store, async (menu, { db }) => {
+  return editMenu(outer, store, async (menu, services) => {
+    const { db } = services;
     const items = db.selectFrom("tillItems").selectAll().where("storeId", "=", store.id);
     const isSold = async (product: string): Promise<boolean> =>
       Boolean(await items.where("productId", "=", product).limit(1).executeTakeFirst());
@@ -64,7 +66,9 @@ export function matchTillItem(
     if (before.productId && !(await isSold(before.productId))) {
       await menu.change(before.productId, { retired: true });
     }
-    menu.reachesThePast = before.productId !== productId || before.multiplier !== multiplier;
+    if (before.productId !== productId || before.multiplier !== multiplier) {
+      await storeChanged(services, store.id, ALL_HISTORY);
+    }
   });
 }
 

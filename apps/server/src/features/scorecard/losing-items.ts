@@ -15,6 +15,9 @@ interface Losses {
   missedSales: Money;
   sold: number;
   days: number;
+  sellOuts: number;
+  /** Whether what was left is known of any day. */
+  counted: boolean;
 }
 
 interface Case extends Losses {
@@ -37,7 +40,11 @@ function adviceOnLeftovers(store: Store, { product, sold, days, strayed }: Case)
     : `Much of it is thrown away. Set it to “${STANCE_NAMES["less-waste"]}”.`;
 }
 
-function adviceOnSellOuts(store: Store, { product, sold, strayed }: Case): string {
+function adviceOnSellOuts(store: Store, item: Case): string {
+  const { product, sold, strayed, sellOuts, counted } = item;
+  // Sell-outs show in the till's times, but leftovers do not, so this is half of the story.
+  if (!counted)
+    return `It sold out on ${sellOuts} of ${item.days} days. Follow the sheet, which allows for that.`;
   if (-strayed > STRAYING_SHARE * sold)
     return "Less is made than Daybake plans. Keep to the sheet.";
   return (product.stance ?? store.stance) === "fewer-sell-outs"
@@ -55,7 +62,8 @@ export async function losingItems(
   const { rows } = await sql<Losses>`
     select product_id, coalesce(sum(leftover_cost), 0) as leftover_cost,
       coalesce(sum(missed_sales_estimate), 0) as missed_sales, sum(sold) as sold,
-      count(*) filter (where sold > 0 or made > 0) as days
+      count(*) filter (where sold > 0 or made > 0) as days,
+      count(*) filter (where sold_out) as sell_outs, count(discarded) > 0 as counted
     from product_days where store_id = ${store.id} and date between ${range.from} and ${range.to}
     group by product_id`.execute(db);
   const products = new Map(items.map(({ id, product }) => [id, product]));
