@@ -4,6 +4,7 @@ import * as fc from "fast-check";
 import { sql } from "kysely";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { api } from "./api.ts";
+import { listen } from "./listen.ts";
 import { DAY } from "./platform/clock.ts";
 import { endpointsOf } from "./platform/http/endpoints.ts";
 import { MEGABYTE } from "./platform/http/input.ts";
@@ -198,6 +199,25 @@ describe.for(endpoints)("$method $path", (endpoint) => {
     // What a route took must not break the jobs that follow from it.
     if (endpoint.method !== "GET") await daybake.runJobs();
   });
+});
+
+test("a malformed address, token or oversized body gets a 4xx over a real socket", async () => {
+  await using server = await listen(daybake.services);
+  const { token } = await daybake.make.member(store, "owner");
+  const send = async (path, init, bearer = token) => {
+    const headers = { Authorization: `Bearer ${bearer}` };
+    return (await fetch(server.url + path, { headers, ...init })).status;
+  };
+  for (const text of ["%00", "%E0%A4%A", "%", "..%2f..", "x".repeat(5000)]) {
+    expect(await send(`/stores/${text}/today`), text).toBe(404);
+    expect(await send(`/combined-sheet?date=${text}&${text}`), text).toBe(400);
+    expect(await send(`/app/assets/${text}`), text).toBe(404);
+    expect(await send("/me", {}, `session.${text}.${text}`), text).toBe(401);
+  }
+  expect(await send(`/me?${"x".repeat(20_000)}`)).toBe(431);
+
+  const unstated = ReadableStream.from([1, 2].map(() => Buffer.alloc(MEGABYTE, " ")));
+  expect(await send("/support", { method: "POST", body: unstated, duplex: "half" })).toBe(413);
 });
 
 test("the next morning's jobs cope with all that was taken", async () => {

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { mkdir, open, readdir, rename, rm, statfs, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 
-const UNFINISHED = ".part";
+export const UNFINISHED = ".part";
 
 /** More than the largest upload, so that none can leave the database without room for its log. */
 export const RESERVED_BYTES = 256 * 1024 * 1024;

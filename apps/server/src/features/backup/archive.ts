@@ -9,6 +9,8 @@ import type { Services } from "../../platform/services.ts";
 
 export const MANIFEST = "daybake.json";
 export const TABLES = "tables";
+/** How the name of a backup's working folder starts. */
+export const STAGING = "staging-";
 
 interface Contents {
   manifest: object;
@@ -26,7 +28,7 @@ export async function writeArchive(
 ): Promise<void> {
   if (!existsSync(dirname(path)))
     throw new Refusal("invalid", `There is no folder ${dirname(path)}.`);
-  await using staging = await mkdtempDisposable(join(config.DAYBAKE_DATA, "staging-"));
+  await using staging = await mkdtempDisposable(join(config.DAYBAKE_DATA, STAGING));
   await mkdir(join(staging.path, TABLES));
   await db
     .withoutPlugins()

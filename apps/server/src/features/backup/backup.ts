@@ -9,7 +9,7 @@ import { flushTree, makePrivateFolder } from "../../platform/files.ts";
 import { SECRET_FILE } from "../../platform/secret.ts";
 import type { Services } from "../../platform/services.ts";
 import { PHOTO_FOLDERS } from "../photos/files.ts";
-import { MANIFEST, TABLES, writeArchive } from "./archive.ts";
+import { MANIFEST, STAGING, TABLES, writeArchive } from "./archive.ts";
 import { hasRows, loadTables, saveTable, tableNames } from "./table-files.ts";
 
 const FILES = [SECRET_FILE, ...Object.values(PHOTO_FOLDERS)];
@@ -30,7 +30,7 @@ export async function restore(db: Database, dataFolder: string, path: string): P
     throw new Refusal("conflict", "This database already holds data. Restore into an empty one.");
   }
   await makePrivateFolder(dataFolder);
-  await using staging = await mkdtempDisposable(join(dataFolder, "staging-"));
+  await using staging = await mkdtempDisposable(join(dataFolder, STAGING));
   await migrate(db, await unpack(path, staging.path));
 
   await db
