@@ -40,7 +40,7 @@ const SCREENS = {
 };
 
 async function save(page: Page, name: string): Promise<void> {
-  await page.getByRole("progressbar", { name: "Loading" }).last().waitFor({ state: "hidden" });
+  await page.getByRole("heading", { level: 2 }).last().waitFor();
   await sharp(await page.screenshot())
     .png({ palette: true })
     .toFile(`docs/images/${name}.png`);

@@ -7,7 +7,7 @@ import { Empty } from "@/ui/states";
 
 export function NotFoundScreen(): ReactNode {
   return (
-    <Screen title="Daybake" back={false}>
+    <Screen title="Not found" back={false}>
       <Empty icon={SearchX} title="There is no page at this address.">
         <Button label="Go to the start" onPress={() => router.replace("/")} />
       </Empty>

@@ -37,8 +37,7 @@ export function EditManyScreen(): ReactNode {
 
 /** A laptop shows every column, and a phone the one that is chosen. */
 function MenuTable({ menu }: { menu: Product[] }): ReactNode {
-  // The form's rows go by position, so the list must not change under it.
-  const [products] = useState(() => menu.filter(({ retired }) => !retired));
+  const products = menu.filter(({ retired }) => !retired);
   const form = useForm(
     menuChangesSchema,
     menuChangesSchema.cast({ products }, { stripUnknown: true }),

@@ -150,7 +150,9 @@ export function MenuScreen(): ReactNode {
           />
         )}
       </QueryView>
-      {showsTools && <MenuTools onClose={() => setShowsTools(false)} />}
+      {showsTools && (
+        <MenuTools isEmpty={products.length === 0} onClose={() => setShowsTools(false)} />
+      )}
     </Screen>
   );
 }

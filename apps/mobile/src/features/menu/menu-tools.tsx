@@ -20,7 +20,13 @@ import { Row } from "@/ui/row";
 import { toast } from "@/ui/toast";
 import { useCopyMenu, useExportMenu, useImportMenu } from "./menu";
 
-export function MenuTools({ onClose }: { onClose: () => void }): ReactNode {
+export function MenuTools({
+  isEmpty,
+  onClose,
+}: {
+  isEmpty: boolean;
+  onClose: () => void;
+}): ReactNode {
   const store = useStore();
   const others = useProfile().stores.filter(({ id }) => id !== store.id);
   const [copying, setCopying] = useState(false);
@@ -66,13 +72,17 @@ export function MenuTools({ onClose }: { onClose: () => void }): ReactNode {
       {failure && <Notice kind="error" title="Nothing was changed." message={failure} />}
       <View>
         <Row icon={Plus} title="Add a product" onPress={open("/menu/new")} />
-        <Row
-          icon={TableIcon}
-          title="Edit many"
-          detail="Prices, costs and batches, down the list"
-          onPress={open("/menu/edit")}
-        />
-        <Row icon={ArrowUpDown} title="Arrange the sheet" onPress={open("/menu/arrange")} />
+        {!isEmpty && (
+          <>
+            <Row
+              icon={TableIcon}
+              title="Edit many"
+              detail="Prices, costs and batches, down the list"
+              onPress={open("/menu/edit")}
+            />
+            <Row icon={ArrowUpDown} title="Arrange the sheet" onPress={open("/menu/arrange")} />
+          </>
+        )}
         <Row
           icon={Receipt}
           title="Till items"
