@@ -62,11 +62,13 @@ export async function smallDisk(folder: string) {
   await run(
     `cd '${folder}' && mount -t tmpfs -o size=400m none '${folder}' && cp -r . '${folder}'`,
   );
-  const free = `$(df -B1 --output=avail '${folder}' | tail -n 1)`;
+  const filler = `'${folder}/filler'`;
   return {
     RUN_UNDER: `nsenter --target ${pid} --user --mount --preserve-credentials`,
-    fill: (bytesLeft = 0) => run(`fallocate -l $((${free} - ${bytesLeft})) '${folder}/filler'`),
-    makeRoom: () => run(`rm '${folder}/filler'`),
+    fill: (bytesLeft = 0) => {
+      return run(`cat /dev/zero >${filler} 2>/dev/null; truncate -s -${bytesLeft} ${filler}`);
+    },
+    makeRoom: () => run(`rm ${filler}`),
     countFiles: async (pattern: string) => {
       return Number(await run(`find '${folder}' -type f -path '${pattern}' | wc -l`));
     },

@@ -12,7 +12,7 @@ export async function smtpServer() {
     disableReverseLookup: true,
     onConnect: (_session, done) => done(smtp.down ? new Error("Down for now") : null),
     onData: (stream, _session, done) => {
-      void simpleParser(stream).then((mail) => smtp.received.push(mail) && done());
+      simpleParser(stream).then((mail) => smtp.received.push(mail) && done(), done);
     },
   });
   // A sender that is killed drops its connection.
