@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 /** Resolves once React has drawn a change of size or colour scheme. */
-export async function redrawn(page: Page): Promise<void> {
+async function redrawn(page: Page): Promise<void> {
   // A screenshot forces frames, even where the test has stopped the page's clock.
   for (let frame = 0; frame < 2; frame++) {
     await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });

@@ -2,8 +2,10 @@ import * as yup from "yup";
 import { addDays, type Day, type DayRange } from "./days.ts";
 import { choice, day, lastDay, text, time } from "./fields.ts";
 
-export const DAYS_PLANNABLE = 365;
+const DAYS_PLANNABLE = 365;
 export const HINTS_A_DAY = 3;
+/** The share by which a hint moves a day's demand. */
+export const HINT_SIZES = { small: 0.1, medium: 0.2, large: 0.35 };
 /** Users are asked "Were you closed?" about this many days. */
 export const CLOSED_CHECK_DAYS = 14;
 

@@ -3,7 +3,7 @@ import { daysBetween } from "./days.ts";
 import { choice, day, flag, lastDay, text } from "./fields.ts";
 
 export const MAX_EVENTS = 5000;
-export const MAX_EVENT_DAYS = 365;
+const MAX_EVENT_DAYS = 365;
 export const MAX_EVENT_TITLE = 200;
 export const MAX_CALENDAR_FILE_MEGABYTES = 2;
 

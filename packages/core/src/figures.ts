@@ -1,7 +1,7 @@
 import { addDays, type Day, type DayRange, weekOf } from "./days.ts";
 import type { Money } from "./money.ts";
 
-export const USUAL_WEEKS = 8;
+const USUAL_WEEKS = 8;
 const FEWEST_USUAL_DAYS = 3;
 const LOW_DAY_PERCENT = 40;
 const TREND_WEEKS = 12;

@@ -13,7 +13,7 @@ const PRIVATE = [
   /\d(?:[ -]?\d){5,}/g,
 ];
 
-export function withoutSecrets(text: string): string {
+function withoutSecrets(text: string): string {
   return PRIVATE.reduce((rest, pattern) => rest.replace(pattern, "[removed]"), text);
 }
 

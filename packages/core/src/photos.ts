@@ -1,7 +1,7 @@
 import * as yup from "yup";
 import { choice, id, text } from "./fields.ts";
 
-export const PHOTO_TYPES = ["display", "uniform"] as const;
+const PHOTO_TYPES = ["display", "uniform"] as const;
 export type PhotoType = (typeof PHOTO_TYPES)[number];
 
 export const MAX_PHOTO_MEGABYTES = 10;

@@ -1,6 +1,5 @@
+import { HINT_SIZES } from "@daybake/core/calendar";
 import type { Hint } from "./store.ts";
-
-const HINT_SIZES = { small: 0.1, medium: 0.2, large: 0.35 };
 
 /** Several people often report the same cause, so hints add up only this far. */
 const HINT_CAP = 0.5;

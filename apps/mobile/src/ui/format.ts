@@ -4,7 +4,7 @@ import { type Money, toMajorUnits } from "@daybake/core/money";
 import { type Hours, type Time, timeFromMinutes } from "@daybake/core/times";
 
 /** Stands for a figure that is not known, which is not the same as zero. */
-export const UNKNOWN = "—";
+const UNKNOWN = "—";
 
 type Maybe<Value> = Value | null | undefined;
 

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { QueryView } from "./query-view";
 import { Screen, type ScreenProps } from "./screen";
 
-interface OnceLoadedProps<Data> extends Pick<ScreenProps, "title" | "back"> {
+export interface OnceLoadedProps<Data> extends Pick<ScreenProps, "title" | "back"> {
   query: UseQueryResult<Data>;
   /** A whole screen. */
   children: (data: Data) => ReactNode;

@@ -1,5 +1,6 @@
 import { Refusal } from "@daybake/core/refusal";
 import { tidyText } from "../cells/names.ts";
+import { isTotalsLabel } from "../layout/marks.ts";
 import { type ColumnNames, columnsNamed, findHeader, HEADER_ROWS } from "./header.ts";
 import { openSheets } from "./open.ts";
 import { firstRows, isBlank } from "./sheet.ts";
@@ -8,8 +9,13 @@ export interface Table<Role extends string> {
   header: string[];
   /** The roles that have a column. */
   found: Role[];
-  /** Every row under the header that holds anything. A role without a column has no cell. */
+  /** The rows under the header, without totals and rules. A role without a column has no cell. */
   rows: { line: number; cells: Partial<Record<Role, string>> }[];
+}
+
+function isEntry(cells: string[]): boolean {
+  const first = cells.find((cell) => /[\p{L}\p{N}\p{So}]/u.test(cell));
+  return first !== undefined && !isTotalsLabel(first);
 }
 
 /**
@@ -36,7 +42,7 @@ export async function readTable<Role extends string>(
     const found = columns.map(({ role }) => role);
     if (!required.every((role) => found.includes(role))) continue;
 
-    const body = rows.filter(({ line }) => line > header.line);
+    const body = rows.filter(({ line, cells }) => line > header.line && isEntry(cells));
     if (body.length > maxRows) {
       throw new Refusal("too_large", `This file has more than ${maxRows} rows.`);
     }

@@ -1,10 +1,11 @@
-import { hintSchema, plannableDays } from "@daybake/core/calendar";
+import { HINT_SIZES, hintSchema, plannableDays } from "@daybake/core/calendar";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useStore } from "@/features/stores/use-store";
 import { ChoiceField, DateField, TextField } from "@/ui/form/fields";
 import { FormScreen } from "@/ui/form/form";
 import { useForm } from "@/ui/form/use-form";
+import { formatPercent } from "@/ui/format";
 import { Notice } from "@/ui/notice";
 import { useAddHint, useDay } from "./calendar";
 import { useDayParam } from "./use-day-param";
@@ -29,6 +30,7 @@ export function HintForm(): ReactNode {
     note: "",
   });
   const day = useDay(useWatch({ control: form.control, name: "date" }) || today).data;
+  const size = useWatch({ control: form.control, name: "size" });
   const counted = [day?.holiday, ...(day?.events ?? []).map(({ title }) => title)].filter(Boolean);
   return (
     <FormScreen title="Busier / slower" back="/calendar" form={form} onSubmit={useAddHint().submit}>
@@ -45,7 +47,7 @@ export function HintForm(): ReactNode {
         name="size"
         label="Size"
         options={SIZES}
-        hint="About 10%, 20% or 35%."
+        hint={`About ${formatPercent(100 * HINT_SIZES[size], 0)}.`}
       />
       <TextField
         form={form}

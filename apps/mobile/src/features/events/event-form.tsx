@@ -1,13 +1,11 @@
 import { type EventKind, eventSchema } from "@daybake/core/events";
-import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { type Path, useWatch } from "react-hook-form";
 import { useDayParam } from "@/features/calendar/use-day-param";
-import { NotFoundScreen } from "@/features/frame/not-found-screen";
+import { EditOne } from "@/features/frame/edit-one";
 import { ChoiceField, DateField, TextField, ToggleField } from "@/ui/form/fields";
 import { FormScreen } from "@/ui/form/form";
 import { type FormOf, useForm } from "@/ui/form/use-form";
-import { OnceLoaded } from "@/ui/once-loaded";
 import { KIND_NAMES, type LocalEvent, useEvents, useSaveEvent } from "./events";
 
 const KINDS = Object.entries(KIND_NAMES).map(([value, label]) => ({ value, label }));
@@ -82,13 +80,9 @@ export function EventForm({ event }: { event?: LocalEvent }): ReactNode {
 }
 
 export function EditEvent(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <OnceLoaded title="Event" back="/events" query={useEvents()}>
-      {({ events }) => {
-        const event = events.find((each) => each.id === id);
-        return event ? <EventForm event={event} /> : <NotFoundScreen />;
-      }}
-    </OnceLoaded>
+    <EditOne title="Event" back="/events" query={useEvents()} among={({ events }) => events}>
+      {(event) => <EventForm event={event} />}
+    </EditOne>
   );
 }

@@ -37,7 +37,7 @@ const STEPS = [
   },
 ] as const satisfies { step: string; title: string; detail: string; href: Href }[];
 
-export function useChecklist() {
+function useChecklist() {
   return useStoreQuery(["checklist"], (storeId) => json(checklist.$get({ param: { storeId } })), {
     kept: true,
   });

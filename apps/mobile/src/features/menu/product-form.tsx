@@ -1,10 +1,9 @@
 import { WEEKDAYS } from "@daybake/core/days";
 import { productSchema, type ProductValues } from "@daybake/core/menu";
 import { STANCE_NAMES, STANCES } from "@daybake/core/stances";
-import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { NotFoundScreen } from "@/features/frame/not-found-screen";
+import { EditOne } from "@/features/frame/edit-one";
 import { useStore } from "@/features/stores/use-store";
 import {
   DateField,
@@ -18,7 +17,6 @@ import {
 import { FormScreen } from "@/ui/form/form";
 import { useForm } from "@/ui/form/use-form";
 import { Split } from "@/ui/layout";
-import { OnceLoaded } from "@/ui/once-loaded";
 import { Section } from "@/ui/section";
 import { type Product, productOptions, useMenu, useSaveProduct } from "./menu";
 import { SectionField } from "./section-field";
@@ -156,13 +154,9 @@ export function ProductForm({ product }: { product?: Product }): ReactNode {
 }
 
 export function EditProduct(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <OnceLoaded title="Product" back="/menu" query={useMenu()}>
-      {({ products }) => {
-        const product = products.find((each) => each.id === id);
-        return product ? <ProductForm product={product} /> : <NotFoundScreen />;
-      }}
-    </OnceLoaded>
+    <EditOne title="Product" back="/menu" query={useMenu()} among={({ products }) => products}>
+      {(product) => <ProductForm product={product} />}
+    </EditOne>
   );
 }

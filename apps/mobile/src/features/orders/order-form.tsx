@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useDayParam } from "@/features/calendar/use-day-param";
-import { NotFoundScreen } from "@/features/frame/not-found-screen";
+import { EditOne } from "@/features/frame/edit-one";
 import { productOptions, useMenu } from "@/features/menu/menu";
 import { useStore } from "@/features/stores/use-store";
 import { Button, IconButton } from "@/ui/button";
@@ -23,7 +23,6 @@ import {
 import { FormScreen } from "@/ui/form/form";
 import { type FormOf, useForm } from "@/ui/form/use-form";
 import { Column, Inline } from "@/ui/layout";
-import { OnceLoaded } from "@/ui/once-loaded";
 import { Section } from "@/ui/section";
 import { space } from "@/ui/theme";
 import { type Order, useOrders, useSaveOrder } from "./orders";
@@ -56,15 +55,12 @@ export function NewOrder(): ReactNode {
 }
 
 export function EditOrder(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <OnceLoaded title="Order" back="/orders" query={useOrders()}>
-      {({ orders }) => {
-        const order = orders.find((each) => each.id === id);
-        if (!order) return <NotFoundScreen />;
-        return <OrderForm order={order} values={orderSchema.cast(order, { stripUnknown: true })} />;
-      }}
-    </OnceLoaded>
+    <EditOne title="Order" back="/orders" query={useOrders()} among={({ orders }) => orders}>
+      {(order) => (
+        <OrderForm order={order} values={orderSchema.cast(order, { stripUnknown: true })} />
+      )}
+    </EditOne>
   );
 }
 

@@ -1,12 +1,10 @@
 import { grantableRoles, staffSchema } from "@daybake/core/staff";
-import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { NotFoundScreen } from "@/features/frame/not-found-screen";
+import { EditOne } from "@/features/frame/edit-one";
 import { useStore } from "@/features/stores/use-store";
 import { ChoiceField, TextField } from "@/ui/form/fields";
 import { FormScreen } from "@/ui/form/form";
 import { useForm } from "@/ui/form/use-form";
-import { OnceLoaded } from "@/ui/once-loaded";
 import { type Person, ROLE_NAMES, useSavePerson, useStaff } from "./staff";
 
 const ROLE_DETAILS = {
@@ -42,13 +40,9 @@ export function PersonForm({ person }: { person?: Person }): ReactNode {
 }
 
 export function EditPerson(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <OnceLoaded title="Edit person" back="/staff" query={useStaff()}>
-      {(staff) => {
-        const person = staff.find((each) => each.id === id);
-        return person ? <PersonForm person={person} /> : <NotFoundScreen />;
-      }}
-    </OnceLoaded>
+    <EditOne title="Edit person" back="/staff" query={useStaff()} among={(staff) => staff}>
+      {(person) => <PersonForm person={person} />}
+    </EditOne>
   );
 }

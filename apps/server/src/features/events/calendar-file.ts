@@ -44,7 +44,8 @@ export function readCalendarFile(text: string, zone: string, today: Day): FileEv
 }
 
 function eventsOf(text: string, setting: Setting): FileEvent[] {
-  const parsed = ICAL.parse(text.trim());
+  // Editors leave spaces at the ends of lines. They mean something only where a line is folded.
+  const parsed = ICAL.parse(text.trim().replace(/[ \t]+(?=\r?\n(?![ \t]))/g, ""));
   const calendars: unknown[][] = typeof parsed[0] === "string" ? [parsed] : parsed;
   const parts = calendars.flatMap((calendar) => {
     return new ICAL.Component(calendar).getAllSubcomponents("vevent");

@@ -44,6 +44,12 @@ test("a bad row is named by its line, and nothing is saved", async () => {
   expect(await db.selectFrom("products").select("name").execute()).toEqual([{ name: "Bun" }]);
 });
 
+test("a totals row or a rule under a menu is not a product", async () => {
+  const { importing } = await menu(1);
+  const { out } = await importing("name,price\nTotally nuts,4\n---\nTotal,4\n");
+  expect(out).toBe("1 added, 0 changed.\n");
+});
+
 const TOMORROW = "2027-03-11";
 const text = (string) => new TextEncoder().encode(string);
 
