@@ -59,7 +59,7 @@ export const fileAnswers = yup.object({
   sheet: text("Sheet", 200),
 });
 
-/** Columns are named as in the question's `header`. */
+/** Columns are named as in `firstRows.header`. */
 export interface FileAnswers {
   shape?: FileShape;
   columns?: Partial<Record<ColumnRole, string>>;
@@ -79,17 +79,21 @@ export function mergeAnswers(earlier: FileAnswers = {}, later: FileAnswers = {})
   return Object.keys(columns).length > 0 ? { ...merged, columns } : merged;
 }
 
+/** What was recognised in a file, beside what a person needs to check it. */
+export interface FileColumns {
+  shape: FileShape;
+  /** The header of the column that each role is read from. */
+  columns: Partial<Record<ColumnRole, string>>;
+  /** For showing only: they may name customers. */
+  firstRows: { header: string[]; rows: string[][] };
+}
+
 /** Each kind is answered by the field of `FileAnswers` with its name. */
 export type FileQuestion = { message: string } & (
-  | {
+  | ({
       kind: "columns";
-      header: string[];
-      /** The first few rows, to show under the header. */
-      rows: string[][];
-      /** What was recognised, to fill the form with. */
-      found: Partial<Record<ColumnRole, string>>;
       unclear: ColumnRole[];
-    }
+    } & FileColumns)
   | { kind: "dateOrder"; line: number; value: string }
   | { kind: "decimalMark"; line: number; value: string }
   | { kind: "location"; locations: string[] }

@@ -36,11 +36,8 @@ test("unclear columns are shown with a few rows, and the answer serves the next 
   expect(await questionAbout(file)).toMatchObject({
     kind: "columns",
     unclear: ["item", "quantity"],
-    found: { date: "Date" },
-    rows: [
-      ["2027-02-15", "Bun", "4"],
-      ["2027-02-15", "Tart", "2"],
-    ],
+    columns: { date: "Date" },
+    firstRows: { header: ["Date", "What", "How many"], rows: [["2027-02-15", "Bun", "4"], ["2027-02-15", "Tart", "2"]] },
   });
   const columns = { item: "What", quantity: "How many" };
   const { layoutKey, answers } = await read(file, { answers: { columns } });

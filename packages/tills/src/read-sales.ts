@@ -1,8 +1,8 @@
 import type { Day } from "@daybake/core/days";
 import { Refusal } from "@daybake/core/refusal";
-import { type FileAnswers, type FileShape, mergeAnswers } from "@daybake/core/till-files";
+import { type FileAnswers, type FileColumns, mergeAnswers } from "@daybake/core/till-files";
 import { wordKey } from "./cells/names.ts";
-import { foundColumns, type Layout } from "./layout/layout.ts";
+import { fileColumns, type Layout } from "./layout/layout.ts";
 import { isTotalsLabel, startsWithTotalsLabel } from "./layout/marks.ts";
 import { type Asked, findTables, type SalesTable } from "./layout/tables.ts";
 import { gridRows } from "./lines/grid-rows.ts";
@@ -40,12 +40,9 @@ export function describeUnread({ line, sheet, reason }: UnreadRow): string {
   return `Line ${line}${sheet ? ` of "${sheet}"` : ""}: ${reason}`;
 }
 
-export interface Reading {
+export interface Reading extends FileColumns {
   /** Square, Toast and so on, or null for any other file. */
   till: string | null;
-  shape: FileShape;
-  /** The header of the column that each role was read from. */
-  columns: NonNullable<FileAnswers["columns"]>;
   /** Remember `answers` under this, and pass them back as `remembered`. */
   layoutKey: string;
   answers: FileAnswers;
@@ -61,11 +58,10 @@ export interface Reading {
 export async function readSales(bytes: Uint8Array, options: ReadOptions): Promise<Reading> {
   const sheets = await openSheets(bytes);
   const tables = await findTables(sheets, options);
-  const [{ layout, layoutKey, answers }] = tables;
+  const [{ layout, sample, layoutKey, answers }] = tables;
   const reading: Reading = {
     till: layout.till?.name ?? null,
-    shape: layout.shape,
-    columns: foundColumns(layout),
+    ...fileColumns(layout, sample),
     layoutKey,
     answers,
     lines: 0,

@@ -44,7 +44,7 @@ export function flagAdvice(question: FileQuestion): string {
       const other = hasNoItem
         ? "If each column is an item, pass --shape item-columns."
         : "If each row is one piece, pass --quantity-column none.";
-      const advice = `The columns are: ${question.header.slice(0, 50).join(", ")}. Pass ${flags}.`;
+      const advice = `The columns are: ${question.firstRows.header.slice(0, 50).join(", ")}. Pass ${flags}.`;
       return question.unclear.join() === "date" ? advice : `${advice} ${other}`;
     }
   }

@@ -65,7 +65,7 @@ async function dryRun(
     revenue: revenues.length > 0 ? exactSum(revenues) : null,
   };
   warn(terminal, reading);
-  const { layoutKey: _key, answers: _answers, ...howRead } = reading;
+  const { layoutKey: _key, answers: _answers, firstRows: _rows, ...howRead } = reading;
   if (json) printJson(terminal, { ...summary, ...howRead, totals });
   else terminal.out(describe({ ...summary, ...reading }, "Nothing was saved."));
 }
@@ -98,6 +98,7 @@ async function importInto(
     warn(terminal, result);
     const shown = {
       ...result,
+      firstRows: undefined,
       revenue: result.revenue && toMajorUnits(result.revenue, store.currency),
     };
     if (json) return printJson(terminal, shown);

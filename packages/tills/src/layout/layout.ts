@@ -4,6 +4,7 @@ import {
   COLUMN_ROLES,
   type ColumnRole,
   type FileAnswers,
+  type FileColumns,
   FileNeedsAnswer,
   type FileShape,
   NO_COLUMN,
@@ -192,27 +193,24 @@ function isOneRowPerDayAndItem(layout: Layout, sample: Row[]): boolean {
   return sample.length > 20 && pairs.size === sample.length;
 }
 
-/** The header of each column that was recognised, by the roles that a person can change. */
-export function foundColumns({ columns, pricing, labels }: Layout): FileAnswers["columns"] & {} {
+export function fileColumns(layout: Layout, sample: Row[]): FileColumns {
+  const { shape, columns, pricing, labels } = layout;
   const priced = pricing?.isPerUnit ? { unitPrice: pricing.column } : { total: pricing?.column };
   const shown: Columns = { ...columns, total: undefined, unitPrice: undefined, ...priced };
-  return Object.fromEntries(
-    COLUMN_ROLES.map((role) => [role, labels[shown[role] ?? -1]]).filter(([, label]) => label),
-  );
+  const named = COLUMN_ROLES.map((role) => [role, labels[shown[role] ?? -1]]);
+  const rows = sample.slice(0, SHOWN_ROWS).map(({ cells }) => {
+    return labels.map((_, column) => tidyText(cells[column] ?? "").slice(0, 100));
+  });
+  return {
+    shape,
+    columns: Object.fromEntries(named.filter(([, label]) => label)),
+    firstRows: { header: labels, rows },
+  };
 }
 
 function columnsQuestion(layout: Layout, sample: Row[], unclear: ColumnRole[]): FileNeedsAnswer {
-  const { labels } = layout;
   const wanted = new Intl.ListFormat("en").format(unclear.map((role) => `the ${role}`));
   const needed = unclear.includes("date") ? " Each row needs a day, a month and a year." : "";
-  return new FileNeedsAnswer({
-    kind: "columns",
-    message: `It is not clear which column holds ${wanted}.${needed}`,
-    header: labels,
-    rows: sample.slice(0, SHOWN_ROWS).map(({ cells }) => {
-      return labels.map((_, column) => tidyText(cells[column] ?? "").slice(0, 100));
-    }),
-    found: foundColumns(layout),
-    unclear,
-  });
+  const message = `It is not clear which column holds ${wanted}.${needed}`;
+  return new FileNeedsAnswer({ kind: "columns", message, unclear, ...fileColumns(layout, sample) });
 }

@@ -96,5 +96,5 @@ function roleCount({ layout }: SalesTable): number {
 /** Of several sheets that could not be read, the one to ask about is the one most like a table. */
 function rowsShown(refusal: Refusal): number {
   const isAboutColumns = refusal instanceof FileNeedsAnswer && refusal.question.kind === "columns";
-  return isAboutColumns ? refusal.question.rows.flat().length : 0;
+  return isAboutColumns ? refusal.question.firstRows.rows.flat().length : 0;
 }

@@ -1,3 +1,4 @@
+import Cable from "lucide-react-native/icons/cable";
 import Camera from "lucide-react-native/icons/camera";
 import BookOpen from "lucide-react-native/icons/book-open";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
@@ -20,6 +21,7 @@ export const ACCOUNT_LINKS: Record<"baking" | "store" | "help", AccountLink[]> =
     { title: "Orders", icon: ClipboardList, href: "/orders" },
     { title: "Waste or sell-outs", icon: Scale, href: "/stance" },
     { title: "Bring in sales", icon: FileUp, href: "/import" },
+    { title: "Connect your till", icon: Cable, href: "/till" },
   ],
   store: [
     { title: "Opening hours", icon: Clock, href: "/hours" },

@@ -1,30 +1,13 @@
-import {
-  ALL_LOCATIONS,
-  type ColumnRole,
-  type FileAnswers,
-  type FileQuestion,
-  NO_COLUMN,
-} from "@daybake/core/till-files";
-import { type ReactNode, useState } from "react";
+import { ALL_LOCATIONS, type FileAnswers, type FileQuestion } from "@daybake/core/till-files";
+import type { ReactNode } from "react";
 import { Button } from "@/ui/button";
-import { Options } from "@/ui/choice";
 import { Notice } from "@/ui/notice";
-import { Section } from "@/ui/section";
+import { ColumnsForm } from "./columns-form";
 
-const ROLE_NAMES: Record<ColumnRole, string> = {
-  date: "the date",
-  time: "the time",
-  item: "the item",
-  quantity: "the quantity",
-  total: "the line's total",
-  unitPrice: "the price of one",
-  category: "the category",
-  location: "the location",
-};
-
-interface QuestionProps<Question = FileQuestion> {
-  question: Question;
+interface QuestionProps {
+  question: FileQuestion;
   onAnswer: (answers: FileAnswers) => unknown;
+  busy: boolean;
 }
 
 function choicesFor(question: Exclude<FileQuestion, { kind: "columns" }>): [string, FileAnswers][] {
@@ -47,12 +30,12 @@ function choicesFor(question: Exclude<FileQuestion, { kind: "columns" }>): [stri
   return [...each, ["All of them", { location: ALL_LOCATIONS }]];
 }
 
-export function Question({ question, onAnswer }: QuestionProps): ReactNode {
+export function Question({ question, onAnswer, busy }: QuestionProps): ReactNode {
   return (
     <>
       <Notice kind="warn" title="One question first" message={question.message} />
       {question.kind === "columns" ? (
-        <Columns question={question} onAnswer={onAnswer} />
+        <ColumnsForm file={question} roles={question.unclear} onAnswer={onAnswer} busy={busy} />
       ) : (
         choicesFor(question).map(([label, answers]) => (
           <Button
@@ -60,35 +43,11 @@ export function Question({ question, onAnswer }: QuestionProps): ReactNode {
             label={label}
             variant="secondary"
             writes
+            disabled={busy}
             onPress={() => onAnswer(answers)}
           />
         ))
       )}
-    </>
-  );
-}
-
-function Columns({
-  question,
-  onAnswer,
-}: QuestionProps<Extract<FileQuestion, { kind: "columns" }>>): ReactNode {
-  const [columns, setColumns] = useState(question.found);
-  const options = question.header.map((name, index) => {
-    return { value: name, label: name, detail: question.rows.map((row) => row[index]).join(" · ") };
-  });
-  return (
-    <>
-      {question.unclear.map((role) => (
-        <Section key={role} title={`Which column is ${ROLE_NAMES[role]}?`}>
-          <Options
-            label={ROLE_NAMES[role]}
-            options={[...options, { value: NO_COLUMN, label: "None of these" }]}
-            value={columns[role]}
-            onChange={(name) => setColumns({ ...columns, [role]: name })}
-          />
-        </Section>
-      ))}
-      <Button label="Continue" writes onPress={() => onAnswer({ columns })} />
     </>
   );
 }

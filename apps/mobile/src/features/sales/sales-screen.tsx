@@ -1,3 +1,4 @@
+import Cable from "lucide-react-native/icons/cable";
 import FileUp from "lucide-react-native/icons/file-up";
 import { type ReactNode, useState } from "react";
 import { messageOf } from "@/platform/failure";
@@ -25,49 +26,47 @@ export function SalesScreen(): ReactNode {
   async function choose(): Promise<void> {
     const file = await pickDocument();
     if (!file) return;
-    setUpload(undefined);
     setFailure(undefined);
     await send.submit(file).then(setUpload, (error: unknown) => setFailure(messageOf(error)));
   }
 
   async function takeBack(id: number, name: string): Promise<void> {
-    const message = "Sales go back to how they would be without this file.";
+    const message = "Sales go back to how they would be without this import.";
     if (!(await confirm({ title: `Undo ${name}?`, message, action: "Undo", destructive: true })))
       return;
-    setUpload(undefined);
     await undo.run(id);
   }
 
+  if (upload) {
+    return (
+      <Screen title="Bring in sales" back="/account">
+        <UploadReview upload={upload} onChange={setUpload} />
+      </Screen>
+    );
+  }
   return (
     <Screen title="Bring in sales" back="/account" query={query}>
       <Text tone="muted">
-        Export the items sold from your till, as CSV or Excel. Sales that are here already count
-        once.
+        Export the items sold from your till, as CSV or Excel. Your own spreadsheet works too. Sales
+        that are here already count once.
       </Text>
-      <Button
-        label="Choose a file"
-        icon={FileUp}
-        variant={upload ? "secondary" : "primary"}
-        writes
-        busy={send.busy}
-        onPress={choose}
-      />
+      <Button label="Choose a file" icon={FileUp} writes busy={send.busy} onPress={choose} />
       {failure && <Notice kind="error" message={failure} />}
-      {upload && (
-        <UploadReview
-          key={upload.id}
-          upload={upload}
-          onChange={setUpload}
-          onImported={query.refetch}
+      <Section title="Every night">
+        <Row
+          icon={Cable}
+          title="Connect your till"
+          detail="Sales then arrive by themselves."
+          href="/till"
         />
-      )}
+      </Section>
       {past.length > 0 && (
         <Section title="Latest imports">
-          {past.map(({ id, name, days, importedAt, isUndone }) => (
+          {past.map(({ id, name, days, to, importedAt, isUndone }) => (
             <Row
               key={id}
               title={name}
-              detail={`${formatCount(days, "day")}, imported ${formatDay(importedAt.day)}`}
+              detail={`${formatCount(days, "day")}${to ? ` to ${formatDay(to)}` : ""} · imported ${formatDay(importedAt.day)}`}
               action={
                 isUndone ? (
                   <Badge label="Undone" />

@@ -58,9 +58,13 @@ export function useAnswer(uploadId: string) {
 }
 
 export function useConfirmUpload(uploadId: string) {
-  return useWrite((_: void, storeId) =>
-    json(anUpload.confirm.$post({ param: { storeId, uploadId }, json: {} })),
+  return useWrite((replace: boolean, storeId) =>
+    json(anUpload.confirm.$post({ param: { storeId, uploadId }, json: { replace } })),
   );
+}
+
+export function useCancelUpload(uploadId: string) {
+  return useWrite((_: void, storeId) => json(anUpload.$delete({ param: { storeId, uploadId } })));
 }
 
 export function useUploadStatus(uploadId: string) {

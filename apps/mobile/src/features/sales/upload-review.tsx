@@ -1,89 +1,101 @@
-import { type ReactNode, useEffect } from "react";
-import { useStore } from "@/features/stores/use-store";
+import { COLUMN_ROLES, type FileAnswers } from "@daybake/core/till-files";
+import { useQueryClient } from "@tanstack/react-query";
+import { type ReactNode, useEffect, useState } from "react";
 import { Button } from "@/ui/button";
-import { formatCount, formatDay, formatMoney, formatNumber, formatPercent } from "@/ui/format";
+import { formatCount, formatPercent } from "@/ui/format";
+import { Column } from "@/ui/layout";
 import { Notice } from "@/ui/notice";
-import { Row } from "@/ui/row";
-import { Section } from "@/ui/section";
+import { Toggle } from "@/ui/toggle";
+import { ColumnsForm } from "./columns-form";
 import { Question } from "./file-question";
-import { type Upload, useAnswer, useConfirmUpload, useUploadStatus } from "./sales";
-
-const NEW_ITEMS_NAMED = 12;
+import { type Upload, useAnswer, useCancelUpload, useConfirmUpload, useUploadStatus } from "./sales";
+import { UploadPreview } from "./upload-preview";
 
 interface ReviewProps {
   upload: Upload;
-  onChange: (upload: Upload) => void;
-  onImported: () => unknown;
+  /** With nothing once the upload is dropped. */
+  onChange: (upload?: Upload) => void;
 }
 
-export function UploadReview({ upload, onChange, onImported }: ReviewProps): ReactNode {
-  const answer = useAnswer(upload.id);
-  const confirmation = useConfirmUpload(upload.id);
+export function UploadReview({ upload, onChange }: ReviewProps): ReactNode {
+  const client = useQueryClient();
+  const cancel = useCancelUpload(upload.id);
   const { status, progress = 0, error } = useUploadStatus(upload.id).data ?? {};
   useEffect(() => {
-    if (status === "done") onImported();
-  }, [status, onImported]);
+    if (status === "done") void client.invalidateQueries();
+  }, [status, client]);
 
-  if (upload.question) {
-    return (
-      <Question
-        question={upload.question}
-        onAnswer={(answers) => answer.run(answers).then((next) => next && onChange(next))}
-      />
-    );
+  if (status === "importing") {
+    const message = `${formatPercent(100 * progress, 0)} done. You can leave this screen.`;
+    return <Notice title="Importing…" message={message} />;
   }
-  if (status === "done")
-    return <Notice kind="good" title="Imported" message="The sheets now follow these sales." />;
-  if (status === "importing")
+  if (status === "done" || status === "failed") {
     return (
       <Notice
-        title="Importing…"
-        message={`${formatPercent(100 * progress, 0)} done. You can leave this screen.`}
-      />
+        kind={error ? "error" : "good"}
+        title={error ? "Not imported" : "Imported"}
+        message={error ?? "The sheets now follow these sales."}
+      >
+        <Button label="Done" variant="secondary" onPress={() => onChange()} />
+      </Notice>
     );
-  if (upload.preview.isRepeat)
-    return <Notice message="These sales are here already, so there is nothing to import." />;
+  }
   return (
     <>
-      <Preview preview={upload.preview} />
-      {error && <Notice kind="error" message={error} />}
+      <Decision upload={upload} onChange={onChange} />
       <Button
-        label={upload.preview.unreadCount > 0 ? "Import the other rows" : "Import"}
-        writes
-        busy={confirmation.busy}
-        onPress={() => confirmation.run()}
+        label="Cancel"
+        variant="quiet"
+        onPress={() => {
+          onChange();
+          // If this fails, the server erases the file within the hour.
+          cancel.submit().catch(() => {});
+        }}
       />
     </>
   );
 }
 
-function Preview({ preview }: { preview: NonNullable<Upload["preview"]> }): ReactNode {
-  const { from, to, days, units, revenue, repeatedLines, newItems, unread, unreadCount } = preview;
-  const named =
-    newItems.slice(0, NEW_ITEMS_NAMED).join(", ") +
-    (newItems.length > NEW_ITEMS_NAMED ? ", …" : "");
+function Decision({ upload: { id, question, preview }, onChange }: ReviewProps): ReactNode {
+  const answer = useAnswer(id);
+  const confirmation = useConfirmUpload(id);
+  const [isChanging, setIsChanging] = useState(false);
+  const [replace, setReplace] = useState(false);
+
+  async function onAnswer(answers: FileAnswers): Promise<void> {
+    const next = await answer.run(answers);
+    if (!next) return;
+    setIsChanging(false);
+    onChange(next);
+  }
+
+  const asking = { onAnswer, busy: answer.busy };
+  if (question) return <Question key={question.message} question={question} {...asking} />;
+  if (isChanging) return <ColumnsForm file={preview} roles={COLUMN_ROLES} {...asking} />;
+  const { overlappingDays, isRepeat, unreadCount } = preview;
   return (
     <>
-      <Section title="In this file" note="Nothing is saved yet.">
-        <Row
-          title="Days"
-          detail={from && to && `${formatDay(from, "full")} – ${formatDay(to, "full")}`}
-          value={formatNumber(days)}
-        />
-        <Row title="Units" value={formatNumber(units)} />
-        <Row title="Revenue" value={formatMoney(revenue, useStore().currency)} />
-        <Row title="New items" detail={named} value={formatNumber(newItems.length)} />
-        {repeatedLines > 0 && (
-          <Row title="Lines already here, counted once" value={formatNumber(repeatedLines)} />
+      <UploadPreview preview={preview} onChangeColumns={() => setIsChanging(true)} />
+      <Column>
+        {overlappingDays > 0 && (
+          <Toggle
+            label="Replace what is here"
+            detail={`${formatCount(overlappingDays, "day")} would keep only this file's sales.`}
+            value={replace}
+            onChange={setReplace}
+          />
         )}
-      </Section>
-      {unreadCount > 0 && (
-        <Section title={`${formatCount(unreadCount, "row")} not read`}>
-          {unread.map(({ line, reason }, index) => (
-            <Row key={index} title={`Line ${line}`} detail={reason} />
-          ))}
-        </Section>
-      )}
+        {isRepeat && !replace ? (
+          <Notice message="These sales are here already, so there is nothing to import." />
+        ) : (
+          <Button
+            label={unreadCount > 0 ? "Import the other rows" : "Import"}
+            writes
+            busy={confirmation.busy}
+            onPress={() => confirmation.run(replace)}
+          />
+        )}
+      </Column>
     </>
   );
 }

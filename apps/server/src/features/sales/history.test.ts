@@ -97,7 +97,7 @@ test("an import that fails at its last step leaves nothing, and nobody saw any o
   await bring(store, [`${FIRST},08:00,Bun,2,1.00`]);
   const before = await dumpTables(db);
   const looks = [];
-  const rows = eachDay({ from: "2027-01-01", to: FIRST }).map((date) => `${date},09:00,Pie,1,2.00`);
+  const rows = eachDay({ from: "2026-09-01", to: FIRST }).map((date) => `${date},09:00,Pie,1,2.00`);
   const failing = bring(store, rows, {
     onProgress: () => looks.push(salesIn(db, store)),
     onLive: () => Promise.reject(new Error("The disk is full.")),

@@ -28,7 +28,8 @@ type HowRead = Pick<Reading, "till" | "shape" | "columns" | "unread" | "unreadCo
 export type FileResult = ImportResult & HowRead;
 
 /** `isRepeat` says that importing it would change nothing. */
-export type FilePreview = Omit<FileResult, "importId"> & { isRepeat: boolean };
+export type FilePreview = Omit<FileResult, "importId"> &
+  Pick<Reading, "firstRows"> & { isRepeat: boolean };
 
 export class UnreadRows extends Refusal {
   readonly reading: Reading;
@@ -53,7 +54,7 @@ export async function previewFile(
   const origin = { name: "", source: "file", till: reading.till } as const;
   const plan = await planImport(services.db, store.id, ledger, origin);
   const { importId: _, ...result } = resultOf(plan, null);
-  return { ...result, ...howRead(reading), isRepeat: plan.isRepeat };
+  return { ...result, ...howRead(reading), firstRows: reading.firstRows, isRepeat: plan.isRepeat };
 }
 
 /** All or nothing. It refuses what `previewFile` does, and a file with unread rows unless told. */

@@ -7,7 +7,7 @@ import type { Database } from "../../platform/database/connection.ts";
 import type { SalesSummary } from "../../platform/database/tables/sales.ts";
 import { accountsOn, importDaysOf, inChunks } from "./history/accounts.ts";
 import { addUnits } from "./history/daily-sums.ts";
-import { type DigestedDay, digestOf } from "./history/day-lines.ts";
+import { type DigestedDay, digestDay, digestOf } from "./history/day-lines.ts";
 import { mergeDay } from "./history/overlap.ts";
 import type { Ledger } from "./ledger.ts";
 import { type MatchedItem, matchItems } from "./till-items.ts";
@@ -49,11 +49,11 @@ export async function planImport(
   const items = await matchItems(db, storeId, ledger.items.all);
   const days: DigestedDay[] = [];
   for (const chunk of inChunks([...ledger.days].sort(([a], [b]) => (a < b ? -1 : 1)))) {
-    for (const [date, lines] of chunk) {
+    const digesting = chunk.map(([date, lines]) => {
       lines.tillItemIds = lines.tillItemIds.map((index) => items[index]?.id ?? 0);
-      days.push({ date, lines, digest: digestOf(lines) });
-    }
-    await nextTurn();
+      return digestDay(date, lines);
+    });
+    days.push(...(await Promise.all(digesting)));
   }
 
   const digests = new Map(days.map(({ date, digest }) => [date, digest]));
@@ -61,7 +61,7 @@ export async function planImport(
   const entries = [...new Set([...digests.keys(), ...whole])].sort().map((date) => {
     return { date, digest: digests.get(date) ?? null, isWhole: whole.has(date) };
   });
-  const digest = digestOf([till, entries]);
+  const digest = digestOf(JSON.stringify([till, entries]));
 
   const history = { db, storeId, known: new Map(days.map((day) => [day.digest, day.lines])) };
   const newest = await importDaysOf(history)

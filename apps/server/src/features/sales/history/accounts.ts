@@ -46,7 +46,7 @@ export async function accountsOn(history: History, dates: Day[]): Promise<Map<Da
 }
 
 /** Runs of dates that are quick to work on in one go. */
-export function inChunks<Entry>(entries: Entry[], size = 14): Entry[][] {
+export function inChunks<Entry>(entries: Entry[], size = 35): Entry[][] {
   const length = Math.ceil(entries.length / size);
   return Array.from({ length }, (_, index) => entries.slice(index * size, (index + 1) * size));
 }

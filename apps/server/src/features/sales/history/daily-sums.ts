@@ -3,7 +3,7 @@ import type { Money } from "@daybake/core/money";
 import { sql } from "kysely";
 import type { Database } from "../../../platform/database/connection.ts";
 import { accountsOn, type History } from "./accounts.ts";
-import { arrayText, NO_TIME, type Sale } from "./day-lines.ts";
+import { NO_TIME, type Sale } from "./day-lines.ts";
 import type { NightEnds } from "./nights.ts";
 import { mergeDay } from "./overlap.ts";
 
@@ -70,6 +70,11 @@ export function sumDay(date: Day, sales: Sale[]): Sum[] {
 /** Rounded, so that the order in which weighed goods are added makes no difference. */
 export function addUnits(a: number, b: number): number {
   return Math.round((a + b) * 10_000) / 10_000;
+}
+
+/** Postgres reads an array's text several times faster than either driver sends its elements. */
+function arrayText(values: (number | null)[]): string {
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
 }
 
 /** Puts `sums` in place of these dates' live ones, as of the moment that the edit is published. */

@@ -54,7 +54,12 @@ export async function editSales<Result>(
   try {
     return await work({
       id: editId,
-      step: (run) => guarded(({ db }) => run(db)),
+      step: (run) =>
+        guarded(async ({ db }) => {
+          // Publishing waits for the disk, and the log is written in order, so steps need not.
+          await sql`set local synchronous_commit = off`.execute(db);
+          return run(db);
+        }),
       async publish(run) {
         await guarded(async (inner) => {
           await inner.db.deleteFrom("salesEdits").where("id", "=", editId).execute();

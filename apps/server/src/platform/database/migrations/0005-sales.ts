@@ -18,13 +18,10 @@ create table day_lines (
   store_id uuid not null references stores on delete cascade,
   date date not null,
   digest text not null,
-  seconds integer[] not null,
-  till_item_ids integer[] not null,
-  quantities double precision[] not null,
-  revenues bigint[] not null,
-  receipts integer[] not null,
+  packed bytea not null,
   primary key (store_id, date, digest)
 );
+alter table day_lines alter packed set storage external;
 
 create table import_days (
   store_id uuid not null references stores on delete cascade,

@@ -55,21 +55,10 @@ export interface SalesTables {
     createdAt: Date;
   };
   /**
-   * The sale lines of one calendar date as an import gave them, a line to each array index.
-   * Imports that give the same lines share the row.
+   * The sale lines of one calendar date as an import gave them. Imports that give the same lines
+   * share the row. No query looks inside, so they are kept as gzipped JSON of `DayLines`.
    */
-  dayLines: {
-    storeId: string;
-    date: Day;
-    digest: string;
-    /** Since midnight, or -1 without a time. */
-    seconds: number[];
-    tillItemIds: number[];
-    quantities: number[];
-    revenues: (Money | null)[];
-    /** Hashes, or 0 without a receipt. */
-    receipts: number[];
-  };
+  dayLines: { storeId: string; date: Day; digest: string; packed: Uint8Array };
   importDays: {
     storeId: string;
     date: Day;
