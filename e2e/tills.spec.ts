@@ -23,7 +23,7 @@ async function finishImport(page, daybake, label = "Import") {
   await button(page, label).click();
   await expect(page.getByText("Importing…")).toBeVisible();
   await daybake.runJobs();
-  await button(page, "Done").click();
+  await expect(button(page, "Choose a file")).toBeVisible();
 }
 
 test("unclear columns are asked about once, and an import can replace and be undone", async ({
@@ -126,7 +126,8 @@ test("Square is connected, a key is made and revoked, and a folder's problem sho
   await expect(page.getByText("night.csv was not imported")).toBeVisible();
   await screenshots(page, "till");
 
-  const send = async () => (await daybake.request("POST", "/till/sales", key, { lines: [] })).status;
+  const send = async () =>
+    (await daybake.request("POST", "/till/sales", key, { lines: [] })).status;
   expect(await send()).toBe(200);
   await button(page, "Revoke Counter till").click();
   await button(page, "Revoke").click();

@@ -37,7 +37,13 @@ test("unclear columns are shown with a few rows, and the answer serves the next 
     kind: "columns",
     unclear: ["item", "quantity"],
     columns: { date: "Date" },
-    firstRows: { header: ["Date", "What", "How many"], rows: [["2027-02-15", "Bun", "4"], ["2027-02-15", "Tart", "2"]] },
+    firstRows: {
+      header: ["Date", "What", "How many"],
+      rows: [
+        ["2027-02-15", "Bun", "4"],
+        ["2027-02-15", "Tart", "2"],
+      ],
+    },
   });
   const columns = { item: "What", quantity: "How many" };
   const { layoutKey, answers } = await read(file, { answers: { columns } });

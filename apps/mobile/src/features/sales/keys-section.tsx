@@ -34,7 +34,7 @@ export function KeysSection({ keys }: Pick<TillLinks, "keys">): ReactNode {
       <Section title="Any other till" spaced={keys.length === 0}>
         {keys.length === 0 && (
           <Text tone="muted">
-            With a key, your till's maker or a small script can send sales here. A key can read
+            With a key, your till's maker or a small script can send sales here. A key can do
             nothing else.
           </Text>
         )}

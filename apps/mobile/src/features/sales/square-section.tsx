@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/button";
 import { confirm } from "@/ui/confirm";
 import { Dialog } from "@/ui/dialog";
-import { OptionsField, TextField } from "@/ui/form/fields";
+import { ChoiceField, TextField } from "@/ui/form/fields";
 import { Form } from "@/ui/form/form";
 import { useForm } from "@/ui/form/use-form";
 import { formatDay } from "@/ui/format";
@@ -88,11 +88,11 @@ function ConnectDialog({ onClose }: { onClose: () => void }): ReactNode {
           autoComplete="off"
         />
         {locations.length > 0 && (
-          <OptionsField
+          <ChoiceField
             form={form}
             name="locationId"
             label="Which location is this store?"
-            options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+            options={locations.map(({ id, name }) => ({ value: id, label: name, detail: id }))}
           />
         )}
       </Form>

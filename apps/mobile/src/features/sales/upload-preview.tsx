@@ -29,7 +29,7 @@ export function UploadPreview({ preview, onChangeColumns }: PreviewProps): React
       <Section title="In this file" aside={preview.till} note="Nothing is saved yet.">
         <Row
           title="Days"
-          detail={from && to && `${formatDay(from, "full")} – ${formatDay(to, "full")}`}
+          detail={from && to && [...new Set([from, to])].map((day) => formatDay(day, "full")).join(" – ")}
           value={formatNumber(days)}
         />
         <Row title="Units" value={formatNumber(units, 2)} />
@@ -64,7 +64,11 @@ export function UploadPreview({ preview, onChangeColumns }: PreviewProps): React
           note={unreadCount > unread.length ? "These are the first of them." : undefined}
         >
           {unread.map(({ line, sheet, reason }, index) => (
-            <Row key={index} title={`Line ${line}${sheet ? ` of “${sheet}”` : ""}`} detail={reason} />
+            <Row
+              key={index}
+              title={`Line ${line}${sheet ? ` of “${sheet}”` : ""}`}
+              detail={reason}
+            />
           ))}
         </Section>
       )}

@@ -5,10 +5,17 @@ import { Button } from "@/ui/button";
 import { formatCount, formatPercent } from "@/ui/format";
 import { Column } from "@/ui/layout";
 import { Notice } from "@/ui/notice";
+import { toast } from "@/ui/toast";
 import { Toggle } from "@/ui/toggle";
 import { ColumnsForm } from "./columns-form";
 import { Question } from "./file-question";
-import { type Upload, useAnswer, useCancelUpload, useConfirmUpload, useUploadStatus } from "./sales";
+import {
+  type Upload,
+  useAnswer,
+  useCancelUpload,
+  useConfirmUpload,
+  useUploadStatus,
+} from "./sales";
 import { UploadPreview } from "./upload-preview";
 
 interface ReviewProps {
@@ -22,27 +29,23 @@ export function UploadReview({ upload, onChange }: ReviewProps): ReactNode {
   const cancel = useCancelUpload(upload.id);
   const { status, progress = 0, error } = useUploadStatus(upload.id).data ?? {};
   useEffect(() => {
-    if (status === "done") void client.invalidateQueries();
-  }, [status, client]);
+    if (status !== "done") return;
+    toast.done("Imported. The sheets now follow these sales.");
+    void client.invalidateQueries();
+    onChange();
+  }, [status, client, onChange]);
 
-  if (status === "importing") {
+  if (status === "importing" || status === "done") {
     const message = `${formatPercent(100 * progress, 0)} done. You can leave this screen.`;
     return <Notice title="Importing…" message={message} />;
   }
-  if (status === "done" || status === "failed") {
-    return (
-      <Notice
-        kind={error ? "error" : "good"}
-        title={error ? "Not imported" : "Imported"}
-        message={error ?? "The sheets now follow these sales."}
-      >
-        <Button label="Done" variant="secondary" onPress={() => onChange()} />
-      </Notice>
-    );
-  }
   return (
     <>
-      <Decision upload={upload} onChange={onChange} />
+      {error ? (
+        <Notice kind="error" title="Not imported" message={error} />
+      ) : (
+        <Decision upload={upload} onChange={onChange} />
+      )}
       <Button
         label="Cancel"
         variant="quiet"

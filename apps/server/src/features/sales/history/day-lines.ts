@@ -67,7 +67,9 @@ export async function saveDayLines(
   const asBytes = (packed: Buffer) => sql<Buffer>`decode(${packed.toString("base64")}, 'base64')`;
   await db
     .insertInto("dayLines")
-    .values(days.map(({ date, digest, packed }) => ({ storeId, date, digest, packed: asBytes(packed) })))
+    .values(
+      days.map(({ date, digest, packed }) => ({ storeId, date, digest, packed: asBytes(packed) })),
+    )
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
@@ -87,7 +89,9 @@ export async function loadDayLines(
     .where("date", "in", dates)
     .where("digest", "=", sql<string>`any(${digests})`)
     .execute();
-  return new Map(rows.map(({ digest, packed }) => [digest, JSON.parse(gunzipSync(packed).toString())]));
+  return new Map(
+    rows.map(({ digest, packed }) => [digest, JSON.parse(gunzipSync(packed).toString())]),
+  );
 }
 
 /** Erases the lines that no import refers to any more. */
