@@ -29,7 +29,9 @@ export function UploadPreview({ preview, onChangeColumns }: PreviewProps): React
       <Section title="In this file" aside={preview.till} note="Nothing is saved yet.">
         <Row
           title="Days"
-          detail={from && to && [...new Set([from, to])].map((day) => formatDay(day, "full")).join(" – ")}
+          detail={
+            from && to && [...new Set([from, to])].map((day) => formatDay(day, "full")).join(" – ")
+          }
           value={formatNumber(days)}
         />
         <Row title="Units" value={formatNumber(units, 2)} />
