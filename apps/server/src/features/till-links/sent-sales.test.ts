@@ -82,3 +82,10 @@ test("a key opens nothing else, and nothing at all once its own store has revoke
   await cli("till", "revoke-key", id, "--store", store.id);
   expect((await send(BUN)).status).toBe(401);
 });
+
+test("a quantity of 0 voids a line that was sent before", async () => {
+  const { send, sales } = await keyed();
+  await send(BUN, { ...BUN, receipt: "42" });
+  await send({ ...BUN, quantity: 0, total: 0 });
+  expect(await sales()).toEqual(["2027-03-09 Bun: 1 for 120"]);
+});
