@@ -5,7 +5,7 @@ import type { Day } from "./days.ts";
 import { choice, day, flag, id, parse, text, whole } from "./fields.ts";
 
 export const MAX_UNITS = 99_999;
-export const MAX_EVENTS_PER_REQUEST = 500;
+const MAX_EVENTS_PER_REQUEST = 500;
 export const MAX_EVENTS_PER_DAY = 20_000;
 /** How long a tablet may stay offline and still be heard. */
 export const MAX_EVENT_AGE_DAYS = 30;

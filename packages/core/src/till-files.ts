@@ -22,13 +22,13 @@ export const COLUMN_ROLES = [
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
 /** A row per sale or daily total; a row per day and a column per item; or the other way round. */
-export const FILE_SHAPES = ["lines", "item-columns", "date-columns"] as const;
+const FILE_SHAPES = ["lines", "item-columns", "date-columns"] as const;
 export type FileShape = (typeof FILE_SHAPES)[number];
 
-export const DATE_ORDERS = ["day-first", "month-first"] as const;
+const DATE_ORDERS = ["day-first", "month-first"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export const DECIMAL_MARKS = ["point", "comma"] as const;
+const DECIMAL_MARKS = ["point", "comma"] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
 /** As a column: the file has none for this role. */

@@ -9,7 +9,7 @@ export const ASSUMED_COST_SHARE = 0.3;
  * The share of its margin that a missed sale loses. Many customers take something else, hence a
  * half. At the assumed cost, the three cover demand on 37%, 54% and 70% of days.
  */
-export const MARGIN_LOST: Record<Stance, number> = {
+const MARGIN_LOST: Record<Stance, number> = {
   "less-waste": 0.25,
   balanced: 0.5,
   "fewer-sell-outs": 1,

@@ -26,8 +26,13 @@ export function answersIn(flags: Record<string, unknown>): FileAnswers {
   return parse(fileAnswers, { ...flags, columns });
 }
 
+/** As the flags spell it: `unit-price`. */
+export function roleName(role: string): string {
+  return role.replace(/[A-Z]/, (capital) => `-${capital.toLowerCase()}`);
+}
+
 function columnFlag(role: string): string {
-  return `--${role.replace(/[A-Z]/, (capital) => `-${capital.toLowerCase()}`)}-column`;
+  return `--${roleName(role)}-column`;
 }
 
 export function flagAdvice(question: FileQuestion): string {

@@ -4,7 +4,7 @@ import { Refusal } from "@daybake/core/refusal";
 import { ALL_LOCATIONS, type FileAnswers, FileNeedsAnswer } from "@daybake/core/till-files";
 import { DailyTotals, describeUnread, exactSum, type Reading, readSales } from "@daybake/tills";
 import type { Command } from "commander";
-import { answersIn, flagAdvice, withAnswerFlags } from "./import-flags.ts";
+import { answersIn, flagAdvice, roleName, withAnswerFlags } from "./import-flags.ts";
 import { readInputFile } from "./input-file.ts";
 import { printJson, type Terminal } from "./terminal.ts";
 
@@ -142,7 +142,9 @@ interface Described extends Pick<Reading, "till" | "columns" | "lines"> {
 }
 
 function describe(sales: Described, outcome: string): string {
-  const columns = Object.entries(sales.columns).map(([role, name]) => `${role} from "${name}"`);
+  const columns = Object.entries(sales.columns).map(
+    ([role, name]) => `${roleName(role)} from "${name}"`,
+  );
   return [
     `Read ${sales.lines} lines${sales.till ? ` from ${sales.till}` : ""}: ${columns.join(", ")}.`,
     `${sales.days} days with sales, ${sales.from ?? "—"} to ${sales.to ?? "—"}.`,

@@ -41,7 +41,7 @@ function typeOf(schema: JsonSchema): string | undefined {
   return [schema.type].flat().find((type) => type !== "null");
 }
 
-export function isNullable(schema: JsonSchema): boolean {
+function isNullable(schema: JsonSchema): boolean {
   return [schema.type].flat().includes("null");
 }
 

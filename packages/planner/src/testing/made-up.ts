@@ -5,7 +5,7 @@ import { type CalendarDay, type Item, type ItemPlan, planDays, type Store } from
 export const FIRST_DAY = "2023-01-02";
 
 /** From Monday to Sunday. */
-export const WEEK = [0.8, 0.8, 0.85, 0.9, 1, 1.4, 1.25];
+const WEEK = [0.8, 0.8, 0.85, 0.9, 1, 1.4, 1.25];
 
 export function dateOf(day: number): Day {
   return addDays(FIRST_DAY, day);

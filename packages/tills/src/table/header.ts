@@ -9,7 +9,7 @@ export const HEADER_ROWS = 60;
 export type ColumnNames<Role extends string> = Record<Role, readonly string[]>;
 
 /** A header cell's keys: as it stands, and without a unit in brackets, as in `Price (EUR)`. */
-export function headerKeys(cell: string): string[] {
+function headerKeys(cell: string): string[] {
   const text = cell.slice(0, 200).normalize("NFKC");
   // `Discount (%)` is not the discount.
   if (text.includes("%")) return [wordKey(text.replace("%", "percent"))];

@@ -6,7 +6,7 @@ import type { Services } from "../../platform/services.ts";
 import { openDays } from "../stores/open-days.ts";
 
 /** Long enough for the sheet job to work through every store, and to catch up after a restart. */
-export const LATE_AFTER = 30 * MINUTE;
+const LATE_AFTER = 30 * MINUTE;
 
 export interface LateSheet {
   storeId: string;

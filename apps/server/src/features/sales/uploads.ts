@@ -23,7 +23,7 @@ export function uploadsFolder({ config }: Services): string {
   return join(config.DAYBAKE_DATA, "uploads");
 }
 
-export function uploadGone(): Refusal {
+function uploadGone(): Refusal {
   return new Refusal("not_found", "That upload is no longer here. Choose the file again.");
 }
 

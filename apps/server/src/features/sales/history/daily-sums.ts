@@ -1,7 +1,7 @@
 import { addDays, type Day, weekdayOf } from "@daybake/core/days";
-import type { Money } from "@daybake/core/money";
 import { sql } from "kysely";
 import type { Database } from "../../../platform/database/connection.ts";
+import type { DailySum } from "../../../platform/database/tables/sales.ts";
 import { accountsOn, type History } from "./accounts.ts";
 import { NO_TIME, type Sale } from "./day-lines.ts";
 import type { NightEnds } from "./nights.ts";
@@ -9,14 +9,7 @@ import { mergeDay } from "./overlap.ts";
 
 const SECONDS_PER_DAY = 86_400;
 
-export interface Sum {
-  date: Day;
-  tillItemId: number;
-  quantity: number;
-  revenue: Money | null;
-  lastSaleMinute: number | null;
-  byHour: number[] | null;
-}
+export type Sum = Omit<DailySum, "storeId">;
 
 /** Each date's sales, with those of its night after midnight timed from 24:00 on. */
 export async function tradingDays(

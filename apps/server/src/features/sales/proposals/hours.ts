@@ -41,7 +41,7 @@ export async function proposeHours(history: History): Promise<WeekHours> {
 }
 
 /** From the minutes of sale of each calendar date that had sales. */
-export function hoursFromSales(minutesByDate: Map<Day, number[]>): WeekHours {
+function hoursFromSales(minutesByDate: Map<Day, number[]>): WeekHours {
   const spans = tradingSpans(minutesByDate);
   const timed = [...spans].filter(([, { first, last }]) => first <= last);
   if (timed.length === 0) return [];

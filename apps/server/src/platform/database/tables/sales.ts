@@ -26,7 +26,7 @@ export interface ImportResult extends SalesSummary {
   newItems: string[];
 }
 
-interface DailySum {
+export interface DailySum {
   storeId: string;
   date: Day;
   tillItemId: number;
