@@ -13,6 +13,8 @@ const UNCOMPILED = [
   "d3-",
   "internmap",
   "hono",
+  "fast-check",
+  "pure-rand",
 ];
 
 function project({
