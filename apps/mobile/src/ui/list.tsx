@@ -29,6 +29,8 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       // Left on, it shifts the rows whenever their order changes.
       maintainVisibleContentPosition={{ disabled: true }}
+      // By default it measures and lays out again after every two rows of the first screenful.
+      overrideProps={{ initialDrawBatchSize: 8 }}
       refreshControl={refreshControl}
       renderItem={(info) => <View style={column}>{renderItem?.(info)}</View>}
       ListHeaderComponent={
