@@ -67,7 +67,7 @@ export function importLedger(
     const { latest } = await importDaysOf(history)
       .select((eb) => eb.fn.max("date").as("latest"))
       .executeTakeFirstOrThrow();
-    const trades = tradeOf(plan.days);
+    const trades = await tradeOf(plan.days);
     const result = resultOf(plan, importId);
 
     await restate(edit, history, {

@@ -8,11 +8,15 @@ import { type DayLines, NO_RECEIPT, NO_TIME } from "./history/day-lines.ts";
 /** Fifty times a busy bakery's. Matching a day against earlier imports is done in one go. */
 const MAX_LINES_A_DAY = 50_000;
 
-/** An import's lines by date, packed so that millions fit in memory. */
+/** The numbers that make a line. */
+const WIDTH = 5;
+const FIRST_LINES = 16;
+const GROWTH = 1.5;
+
+/** An import's lines by date. They lie outside the heap, which takes several times what it holds. */
 export class Ledger {
   readonly items = new Items();
-  /** Until the import numbers them, `tillItemIds` holds indexes into `items.all`. */
-  readonly days = new Map<Day, DayLines>();
+  private readonly days = new Map<Day, { cells: Float64Array<ArrayBuffer>; lines: number }>();
   private readonly minorUnits: number;
 
   constructor(currency: string) {
@@ -22,17 +26,45 @@ export class Ledger {
   readonly add = (line: SaleLine): void => {
     let day = this.days.get(line.date);
     if (!day) {
-      day = { seconds: [], tillItemIds: [], quantities: [], revenues: [], receipts: [] };
+      day = { cells: new Float64Array(FIRST_LINES * WIDTH), lines: 0 };
       this.days.set(line.date, day);
     }
-    if (day.seconds.push(line.seconds ?? NO_TIME) > MAX_LINES_A_DAY) {
+    if (day.lines === MAX_LINES_A_DAY) {
       throw new Refusal("too_large", `${line.date} has more than ${MAX_LINES_A_DAY} sale lines.`);
     }
-    day.tillItemIds.push(this.items.of(line).index);
-    day.quantities.push(line.quantity);
-    day.revenues.push(line.revenue === null ? null : toMoney(line.revenue * this.minorUnits));
-    day.receipts.push(receiptHash(line.receipt));
+    const at = WIDTH * day.lines++;
+    if (at === day.cells.length) {
+      const bytes = Math.ceil(day.lines * GROWTH) * WIDTH * Float64Array.BYTES_PER_ELEMENT;
+      day.cells = new Float64Array(day.cells.buffer.transferToFixedLength(bytes));
+    }
+    const { cells } = day;
+    cells[at] = line.seconds ?? NO_TIME;
+    cells[at + 1] = this.items.of(line).index;
+    cells[at + 2] = line.quantity;
+    cells[at + 3] = line.revenue === null ? NaN : toMoney(line.revenue * this.minorUnits);
+    cells[at + 4] = receiptHash(line.receipt);
   };
+
+  dates(): Day[] {
+    return [...this.days.keys()].sort();
+  }
+
+  /** `ids` has the till item of each of `items.all`. */
+  linesOn(date: Day, ids: number[]): DayLines {
+    const { cells = [], lines = 0 } = this.days.get(date) ?? {};
+    function column(offset: number): number[] {
+      const values: number[] = [];
+      for (let line = 0; line < lines; line++) values.push(cells[line * WIDTH + offset] ?? NaN);
+      return values;
+    }
+    return {
+      seconds: column(0),
+      tillItemIds: column(1).map((index) => ids[index] ?? 0),
+      quantities: column(2),
+      revenues: column(3).map((revenue) => (Number.isNaN(revenue) ? null : revenue)),
+      receipts: column(4),
+    };
+  }
 }
 
 function toMoney(amount: number): number {

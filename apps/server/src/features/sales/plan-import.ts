@@ -7,7 +7,7 @@ import type { Database } from "../../platform/database/connection.ts";
 import type { SalesSummary } from "../../platform/database/tables/sales.ts";
 import { accountsOn, importDaysOf, inChunks } from "./history/accounts.ts";
 import { addUnits } from "./history/daily-sums.ts";
-import { type DigestedDay, digestDay, digestOf } from "./history/day-lines.ts";
+import { type DayLines, type DigestedDay, digestOf } from "./history/day-lines.ts";
 import { mergeDay } from "./history/overlap.ts";
 import type { Ledger } from "./ledger.ts";
 import { type MatchedItem, matchItems } from "./till-items.ts";
@@ -39,7 +39,17 @@ export interface ImportPlan {
   summary: SalesSummary;
 }
 
-/** Uses the ledger up. */
+const NO_SALES: SalesSummary = {
+  from: null,
+  to: null,
+  days: 0,
+  lines: 0,
+  units: 0,
+  revenue: null,
+  repeatedLines: 0,
+  overlappingDays: 0,
+};
+
 export async function planImport(
   db: Database,
   storeId: string,
@@ -47,13 +57,16 @@ export async function planImport(
   { source, till = null, wholeDays }: Origin,
 ): Promise<ImportPlan> {
   const items = await matchItems(db, storeId, ledger.items.all);
+  const ids = items.map(({ id }) => id);
   const days: DigestedDay[] = [];
-  for (const chunk of inChunks([...ledger.days].sort(([a], [b]) => (a < b ? -1 : 1)))) {
-    const digesting = chunk.map(([date, lines]) => {
-      lines.tillItemIds = lines.tillItemIds.map((index) => items[index]?.id ?? 0);
-      return digestDay(date, lines);
-    });
-    days.push(...(await Promise.all(digesting)));
+  const summary = { ...NO_SALES };
+  for (const dates of inChunks(ledger.dates())) {
+    for (const date of dates) {
+      const lines = ledger.linesOn(date, ids);
+      days.push({ date, digest: digestOf(lines), lines: () => ledger.linesOn(date, ids) });
+      addTo(summary, date, lines);
+    }
+    await nextTurn();
   }
 
   const digests = new Map(days.map(({ date, digest }) => [date, digest]));
@@ -61,7 +74,7 @@ export async function planImport(
   const entries = [...new Set([...digests.keys(), ...whole])].sort().map((date) => {
     return { date, digest: digests.get(date) ?? null, isWhole: whole.has(date) };
   });
-  const digest = digestOf(JSON.stringify([till, entries]));
+  const digest = digestOf([till, entries]);
 
   const history = { db, storeId, known: new Map(days.map((day) => [day.digest, day.lines])) };
   const newest = await importDaysOf(history)
@@ -78,14 +91,14 @@ export async function planImport(
     return last?.digest !== entry.digest || last.till !== till || (entry.isWhole && !last.isWhole);
   });
 
-  const summary = summarise(days);
   for (const chunk of inChunks(days.filter(({ date }) => before.has(date)))) {
     const accounts = await accountsOn(
       history,
       chunk.map(({ date }) => date),
     );
-    for (const { date, lines } of chunk) {
-      const earlier = accounts.get(date) ?? [];
+    for (const day of chunk) {
+      const lines = day.lines();
+      const earlier = accounts.get(day.date) ?? [];
       const had = mergeDay(earlier).length;
       const has = mergeDay([...earlier, { source, till, lines, isWhole: false }]).length;
       summary.overlappingDays += Math.sign(had);
@@ -113,24 +126,15 @@ export async function planImport(
   };
 }
 
-function summarise(days: DigestedDay[]): SalesSummary {
-  const sold = days.filter(({ lines }) => lines.quantities.some(Boolean));
-  const summary: SalesSummary = {
-    from: sold[0]?.date ?? null,
-    to: sold.at(-1)?.date ?? null,
-    days: sold.length,
-    lines: 0,
-    units: 0,
-    revenue: null,
-    repeatedLines: 0,
-    overlappingDays: 0,
-  };
-  for (const { lines } of days) {
-    summary.lines += lines.quantities.length;
-    summary.units = lines.quantities.reduce(addUnits, summary.units);
-    for (const revenue of lines.revenues) {
-      if (revenue !== null) summary.revenue = (summary.revenue ?? 0) + revenue;
-    }
+function addTo(summary: SalesSummary, date: Day, { quantities, revenues }: DayLines): void {
+  if (quantities.some(Boolean)) {
+    summary.from ??= date;
+    summary.to = date;
+    summary.days++;
   }
-  return summary;
+  summary.lines += quantities.length;
+  summary.units = quantities.reduce(addUnits, summary.units);
+  for (const revenue of revenues) {
+    if (revenue !== null) summary.revenue = (summary.revenue ?? 0) + revenue;
+  }
 }

@@ -11,7 +11,7 @@ export interface History {
   adding?: number;
   removing?: number;
   /** Lines by digest that are in memory already. */
-  known?: ReadonlyMap<string, DayLines>;
+  known?: ReadonlyMap<string, () => DayLines>;
 }
 
 export function importDaysOf({ db, storeId, adding = 0, removing = 0 }: History) {
@@ -40,7 +40,7 @@ export async function accountsOn(history: History, dates: Day[]): Promise<Map<Da
   const loaded = await loadDayLines(db, storeId, dates, missing);
   const withLines = accounts.map((account) => {
     const digest = account.digest ?? "";
-    return { ...account, lines: known?.get(digest) ?? loaded.get(digest) ?? null };
+    return { ...account, lines: known?.get(digest)?.() ?? loaded.get(digest) ?? null };
   });
   return Map.groupBy(withLines, ({ date }) => date);
 }

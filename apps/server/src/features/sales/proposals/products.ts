@@ -1,4 +1,5 @@
 // Gives a till's items their products, so that the first sheet needs no typing.
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { addDays, type Day } from "@daybake/core/days";
 import type { Money } from "@daybake/core/money";
 import { itemKey } from "@daybake/tills";
@@ -22,15 +23,17 @@ export interface Trade {
 }
 
 /** What sold, by till item. */
-export function tradeOf(days: DigestedDay[]): Map<number, Trade> {
+export async function tradeOf(days: DigestedDay[]): Promise<Map<number, Trade>> {
   const trades = new Map<number, Trade>();
-  for (const { date, lines } of days.toReversed()) {
+  for (const day of days.toReversed()) {
+    await nextTurn();
+    const lines = day.lines();
     lines.tillItemIds.forEach((id, index) => {
       const quantity = lines.quantities[index] ?? 0;
       const revenue = lines.revenues[index] ?? 0;
       if (quantity <= 0) return;
       let trade = trades.get(id);
-      if (!trade) trades.set(id, (trade = { units: 0, unitPrices: [], lastSold: date }));
+      if (!trade) trades.set(id, (trade = { units: 0, unitPrices: [], lastSold: day.date }));
       trade.units += quantity;
       if (revenue > 0 && trade.unitPrices.length < PRICES_SEEN) {
         trade.unitPrices.push(Math.round(revenue / quantity));
