@@ -119,7 +119,11 @@ test("Square is connected, a key is made and revoked, and a folder's problem sho
 
   await button(page, "Make a key").click();
   await button(page, "Show the key").click();
-  const key = await page.getByText(/^till\./).innerText();
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await button(page, "Copy the key").click();
+  await expect(button(page, "Copied")).toBeVisible();
+  const key = await page.evaluate(() => navigator.clipboard.readText());
+  await expect(page.getByText(key)).toBeVisible();
   await screenshots(page, "till-key");
   await button(page, "Done").click();
   await expect(page.getByText(/^Sales up to/)).toBeVisible();

@@ -1,4 +1,5 @@
 import { newKeySchema } from "@daybake/core/till-links";
+import { setStringAsync } from "expo-clipboard";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { type ReactNode, useState } from "react";
 import { SERVER_ADDRESS } from "@/platform/server-address";
@@ -68,6 +69,7 @@ function KeyDialog({ onClose }: { onClose: () => void }): ReactNode {
   const form = useForm(newKeySchema, { name: "Counter till" });
   const add = useAddKey();
   const [key, setKey] = useState<string>();
+  const [isCopied, setIsCopied] = useState(false);
   return (
     <Dialog title="A key for your till" onClose={onClose}>
       {key === undefined ? (
@@ -87,7 +89,11 @@ function KeyDialog({ onClose }: { onClose: () => void }): ReactNode {
           <Text variant="caption" tone="muted" selectable>
             {`Send it as a bearer token, with an export to ${SERVER_ADDRESS}/till/file or with sale lines to ${SERVER_ADDRESS}/till/sales.`}
           </Text>
-          <Button label="Done" onPress={onClose} />
+          <Button
+            label={isCopied ? "Copied" : "Copy the key"}
+            onPress={async () => setIsCopied(await setStringAsync(key))}
+          />
+          <Button label="Done" variant="secondary" onPress={onClose} />
         </>
       )}
     </Dialog>
