@@ -42,7 +42,10 @@ store=$("$daybake" store create --name Bakery --owner owner@example.com --timezo
 "$daybake" import sales.csv --store "$store" >import.log 2>&1
 "$daybake" sheet --store "$store" --date 2026-03-01 --json >sheet.log
 grep -q '"name":"Bun"' sheet.log
+"$daybake" backup all.backup >backup.log 2>&1
 stop
+DAYBAKE_DATA=restored "$daybake" restore all.backup >restore.log 2>&1
+DAYBAKE_DATA=restored "$daybake" sheet --store "$store" --date 2026-03-01 --json | cmp - sheet.log
 
 start demo
 stop

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, open, readdir, rename, rm, statfs, writeFile } from "node:fs/promises";
+import { mkdir, open, readdir, rename, rm, stat, statfs, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 
 export const UNFINISHED = ".part";
@@ -35,9 +35,11 @@ export async function flush(path: string): Promise<void> {
   await file.sync();
 }
 
-export async function flushTree(folder: string): Promise<void> {
-  for (const name of await readdir(folder, { recursive: true })) await flush(join(folder, name));
-  await flush(folder);
+/** A file, or a folder with all that is in it. */
+export async function flushTree(path: string): Promise<void> {
+  const names = (await stat(path)).isDirectory() ? await readdir(path, { recursive: true }) : [];
+  for (const name of names) await flush(join(path, name));
+  await flush(path);
 }
 
 /**

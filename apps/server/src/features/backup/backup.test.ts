@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { globSync, readFileSync } from "node:fs";
-import { readFile, truncate } from "node:fs/promises";
+import { readFile, truncate, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { sql } from "kysely";
 import sharp from "sharp";
@@ -10,7 +10,8 @@ import { readConfig } from "../../platform/config.ts";
 import { connect } from "../../platform/database/connect.ts";
 import { migrate } from "../../platform/database/migrate.ts";
 import { dumpTables } from "../../testing/dump.ts";
-import { emptyInstallation } from "../../testing/processes.ts";
+import { emptyInstallation, run } from "../../testing/processes.ts";
+import { salesIn } from "../../testing/sales.ts";
 import { setup } from "../../testing/setup.ts";
 import { restore } from "./backup.ts";
 
@@ -109,4 +110,18 @@ test("a store's export holds its own rows and photos, and nobody else's", async 
   expect(Object.keys(files)).toEqual(expect.arrayContaining([photo, "tables/past_prices.jsonl"]));
   expect(files).not.toHaveProperty("secret");
   expect(JSON.stringify(files)).not.toMatch(new RegExp(`${other.id}|${theirs.id}`));
+});
+
+test("after the command has restored a backup, importing again keeps the sales", async () => {
+  const { cli, folder, store, archive } = await bakery();
+  const file = join(folder, "sales.csv");
+  await writeFile(file, "Date,Item,Quantity\n2026-03-01,Bun,4");
+  await cli("import", file, "--store", store.id);
+  await cli("backup", archive);
+
+  const env = await emptyInstallation();
+  expect(await run(env, "restore", archive)).toMatchObject({ exitCode: 0, err: "" });
+  expect((await run(env, "import", file, "--store", store.id)).out).toMatch(/there already/);
+  await using db = (await connect(readConfig(env), console)).db;
+  expect(await salesIn(db, store)).toEqual(["2026-03-01 Bun: 4"]);
 });

@@ -5,12 +5,12 @@ import { Refusal } from "@daybake/core/refusal";
 import { extract } from "tar";
 import type { Database } from "../../platform/database/connection.ts";
 import { LATEST_MIGRATION, migrate, MIGRATIONS } from "../../platform/database/migrate.ts";
-import { flushTree, makePrivateFolder } from "../../platform/files.ts";
+import { flush, flushTree, makePrivateFolder } from "../../platform/files.ts";
 import { SECRET_FILE } from "../../platform/secret.ts";
 import type { Services } from "../../platform/services.ts";
 import { PHOTO_FOLDERS } from "../photos/files.ts";
 import { MANIFEST, STAGING, TABLES, writeArchive } from "./archive.ts";
-import { hasRows, loadTables, saveTable, tableNames } from "./table-files.ts";
+import { hasRows, loadTables, saveCounters, saveTable, tableNames } from "./table-files.ts";
 
 const FILES = [SECRET_FILE, ...Object.values(PHOTO_FOLDERS)];
 
@@ -20,6 +20,7 @@ export function backUp(services: Services, path: string): Promise<void> {
     files: FILES,
     saveTables: async (db, folder) => {
       for (const table of await tableNames(db)) await saveTable(db, folder, table);
+      await saveCounters(db, folder);
     },
   });
 }
@@ -40,8 +41,9 @@ export async function restore(db: Database, dataFolder: string, path: string): P
       await loadTables(transaction, join(staging.path, TABLES));
       for (const file of FILES.filter((name) => existsSync(join(staging.path, name)))) {
         await cp(join(staging.path, file), join(dataFolder, file), { recursive: true });
+        await flushTree(join(dataFolder, file));
       }
-      await flushTree(dataFolder);
+      await flush(dataFolder);
     });
   await migrate(db);
 }

@@ -1,6 +1,6 @@
 // Tables as files of JSON lines: one form for backups and exports, which any Postgres reads back.
 import { createReadStream, createWriteStream } from "node:fs";
-import { readdir } from "node:fs/promises";
+import { readdir, readFile, writeFile } from "node:fs/promises";
 import { basename, join } from "node:path";
 import { createInterface } from "node:readline";
 import { pipeline } from "node:stream/promises";
@@ -10,6 +10,7 @@ import { jsonLine } from "../../platform/json-lines.ts";
 
 const ROWS_AT_ONCE = 5000;
 const EXTENSION = ".jsonl";
+const COUNTERS = "counters.json";
 
 export async function tableNames(db: Database): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`
@@ -48,6 +49,14 @@ export async function saveTable(
   await sql`close saving`.execute(db);
 }
 
+/** A table's highest id is not enough: the ids of deleted rows live on in others, as in `added_in`. */
+export async function saveCounters(db: Database, folder: string): Promise<void> {
+  const { rows } = await sql`
+    select sequencename as name, last_value as value from pg_sequences
+    where schemaname = current_schema()`.execute(db);
+  await writeFile(join(folder, COUNTERS), JSON.stringify(rows));
+}
+
 /** Fills empty tables from a folder of saved ones. Needs a transaction. */
 export async function loadTables(db: Database, folder: string): Promise<void> {
   // As in pg_restore, foreign keys come back last, so the order of rows does not matter.
@@ -58,15 +67,17 @@ export async function loadTables(db: Database, folder: string): Promise<void> {
     db,
   );
   for (const { drop } of keys) await sql.raw(drop).execute(db);
-  for (const file of await readdir(folder)) await loadTable(db, join(folder, file));
+  for (const file of await readdir(folder)) {
+    if (file.endsWith(EXTENSION)) await loadTable(db, join(folder, file));
+  }
   for (const { add } of keys) await sql.raw(add).execute(db);
 
-  const { rows: counters } = await sql<{ reset: string }>`
-    select format('select setval(pg_get_serial_sequence(%L, %L), max(%2$I)) from %1$I', table_name, column_name) as reset
-    from information_schema.columns where table_schema = current_schema() and is_identity = 'YES'`.execute(
+  const counters = await readFile(join(folder, COUNTERS), "utf8");
+  await sql`
+    select setval(name, value)
+    from json_to_recordset(${counters}::text::json) as counters (name text, value bigint)`.execute(
     db,
   );
-  for (const { reset } of counters) await sql.raw(reset).execute(db);
 }
 
 async function loadTable(db: Database, path: string): Promise<void> {
