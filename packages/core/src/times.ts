@@ -8,6 +8,7 @@ export interface Hours {
 }
 
 export const MINUTES_PER_DAY = 1440;
+export const SECONDS_PER_DAY = 60 * MINUTES_PER_DAY;
 
 export function isTime(text: string): boolean {
   return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);

@@ -1,8 +1,7 @@
 import { type Day, isDay } from "@daybake/core/days";
+import { SECONDS_PER_DAY } from "@daybake/core/times";
 import type { DateOrder } from "@daybake/core/till-files";
 import { isWeekdayName, monthNamed } from "./month-names.ts";
-
-export const SECONDS_PER_DAY = 86_400;
 
 export interface Clock {
   /** Since midnight. */

@@ -10,7 +10,10 @@ export function tidyText(text: string): string {
     .trim();
 }
 
-/** Equal for two spellings of one item's name, such as `matcha  latte` and `Matcha Latte`. */
+/**
+ * Equal for two spellings of one item's name, such as `matcha  latte` and `Matcha Latte`. Letter
+ * case is folded further than by any database's `lower`, for the sake of `İ`, `ı`, `ß` and `ς`.
+ */
 export function itemKey(name: string): string {
   return tidyText(name)
     .replace(/[‘’´`]/g, "'")
@@ -18,6 +21,9 @@ export function itemKey(name: string): string {
     .normalize("NFKC")
     .replace(/[‐-―]/g, "-")
     .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .replaceAll("i\u0307", "i")
     .replace(/(?<=\p{L})\.(?=$| \()/u, "");
 }
 

@@ -1,10 +1,10 @@
 import { addDays, type Day, dayNumber } from "@daybake/core/days";
-import { minutesOf, timeFromMinutes } from "@daybake/core/times";
+import { minutesOf, timeFromMinutes, SECONDS_PER_DAY } from "@daybake/core/times";
 import { instantOf, isZone, localMoment } from "@daybake/core/zones";
 import railsZones from "rails-timezone";
 import type { SaleLine } from "../sale-line.ts";
 import { memo } from "./memo.ts";
-import { parseDate, SECONDS_PER_DAY } from "./moments.ts";
+import { parseDate } from "./moments.ts";
 import { nameList, wordKey } from "./names.ts";
 
 // Hours from UTC, for the abbreviations that tills print. IST has three meanings and is left out.

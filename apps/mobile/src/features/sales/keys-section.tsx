@@ -78,7 +78,12 @@ function KeyDialog({ onClose }: { onClose: () => void }): ReactNode {
           submitLabel="Show the key"
           onSubmit={async (details) => setKey((await add.submit(details)).key)}
         >
-          <TextField form={form} name="name" label="Name" hint="Its imports are listed under it." />
+          <TextField
+            form={form}
+            name="name"
+            label="Name"
+            hint="One for each till: sales under different names add up."
+          />
         </Form>
       ) : (
         <>

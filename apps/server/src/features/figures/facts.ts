@@ -2,7 +2,7 @@ import type { Day, DayRange } from "@daybake/core/days";
 import type { Money } from "@daybake/core/money";
 import { sql } from "kysely";
 import type { Services } from "../../platform/services.ts";
-import { ordersRungUp } from "../sheets/planning/orders.ts";
+import { walkInSales } from "../sales/walk-in-sales.ts";
 
 export interface TillDay {
   date: Day;
@@ -18,8 +18,10 @@ export interface ProductFacts {
   shelfLifeDays: number;
   price: Money | null;
   cost: Money | null;
-  /** Without the orders that pass through the till. */
-  tillSold: number;
+  /** Without the orders that pass through the till. Null for a product that the till lacks. */
+  tillSold: number | null;
+  /** Units that the till sold without saying for how much. */
+  unpriced: number | null;
   lastSaleMinute: number | null;
   onSheet: number | null;
   made: number | null;
@@ -66,12 +68,7 @@ export async function productFacts(
   { from, to }: DayRange,
 ): Promise<ProductFacts[]> {
   const { rows } = await sql<ProductFacts>`
-    with sales as (
-      select date, product_id, sum(quantity * multiplier) as units, max(last_sale_minute) as last_sale_minute
-      from daily_sales join till_items on till_items.id = till_item_id
-      where daily_sales.store_id = ${storeId} and date between ${from} and ${to}
-      group by date, product_id
-    ), records as (
+    with sales as (${walkInSales(storeId, { from, to })}), records as (
       select * from kitchen_days where store_id = ${storeId} and date between ${from} and ${to}
     ), lines as (
       select date, product_id, quantity from sheets join sheet_items on sheet_id = sheets.id
@@ -84,16 +81,17 @@ export async function productFacts(
       ) sightings group by product_id
     ), days as (
       select ${from}::date + n as date from generate_series(0, ${to}::date - ${from}::date) n
-    ), ordered as (${ordersRungUp(storeId, { from, to })})
+    ), on_till as (select distinct product_id from till_items where store_id = ${storeId})
     select date, product_id, name, shelf_life_days,
       coalesce(past.price, products.price) as price, coalesce(past.cost, products.cost) as cost,
-      greatest(coalesce(sales.units, 0) - coalesce(ordered.units, 0), 0) as till_sold, last_sale_minute,
+      case when on_till.product_id is not null then coalesce(sold, 0) end as till_sold,
+      unpriced, last_sale_minute,
       lines.quantity as on_sheet, made, coalesce(extra_made, 0) as extra_made, sold_out_at, discarded, kept
     from seen join days on date >= since
     left join sales using (date, product_id)
     left join records using (date, product_id)
     left join lines using (date, product_id)
-    left join ordered using (date, product_id)
+    left join on_till using (product_id)
     join products on products.id = product_id
     left join lateral (
       select price, cost from past_prices

@@ -17,6 +17,7 @@ import type { ProductFacts, TillDay } from "./facts.ts";
 
 export interface ProductDay extends Omit<Selectable<Schema["productDays"]>, "storeId"> {
   name: string;
+  /** At menu prices, what the till's revenue leaves out: all sales, on a day without the till. */
   salesValue: Money | null;
   estimated: boolean;
 }
@@ -57,14 +58,13 @@ function sellOutOf(
 export function productDay(facts: ProductFacts, setting: Setting): ProductDay | undefined {
   const { date, productId, name, price, kept } = facts;
   const counted = facts.discarded !== null;
-  if (!setting.till && !counted) return undefined;
+  const tillSold = setting.till ? facts.tillSold : null;
+  if (tillSold === null && !counted) return undefined;
 
   const { carriedIn = 0, expired = 0 } = setting.stock ?? {};
   const made = (facts.made ?? facts.onSheet) === null ? null : unitsMade(facts.onSheet, facts);
   const shelf = { made: made ?? facts.extraMade, carriedIn };
-  const sold = setting.till
-    ? facts.tillSold
-    : unitsSold({ ...shelf, left: (facts.discarded ?? 0) + (kept ?? 0) });
+  const sold = tillSold ?? unitsSold({ ...shelf, left: (facts.discarded ?? 0) + (kept ?? 0) });
   const sellOut = sellOutOf(facts, sold, setting);
 
   const perishes = facts.shelfLifeDays === 1 && !sellOut;
@@ -82,12 +82,12 @@ export function productDay(facts: ProductFacts, setting: Setting): ProductDay | 
     name,
     sold,
     made,
-    discarded,
+    discarded: wasted,
     kept,
     soldOut: sellOut !== undefined,
     soldOutMinute: sellOut?.minute ?? null,
     tradePassed: sellOut?.passed ?? null,
-    salesValue: worth(sold, price),
+    salesValue: worth(setting.till ? facts.unpriced : sold, price),
     wasteValue: worth(wasted, price),
     leftoverCost: worth(wasted, cost),
     missedSalesEstimate: worth(missed, price),

@@ -95,9 +95,9 @@ async function workOut(
     const rows = productsOn.get(date) ?? [];
     const empty = rows.length === 0 && hoursOn.has(date) ? 0 : null;
     const tillDay = till.get(date);
-    const salesTotal = tillDay
-      ? tillDay.total
-      : (sumKnown(rows.map((row) => row.salesValue)) ?? empty);
+    const salesTotal =
+      sumKnown([tillDay?.total ?? null, ...rows.map((row) => row.salesValue)]) ??
+      (tillDay ? null : empty);
     return {
       date,
       salesTotal,

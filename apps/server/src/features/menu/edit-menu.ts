@@ -104,7 +104,11 @@ export class MenuEdit {
     const moves = values.section !== undefined && values.section !== before.section;
     const after = await this.#services.db
       .updateTable("products")
-      .set({ ...this.#checked(values, id), position: moves ? this.#nextPosition : before.position })
+      .set({
+        ...this.#checked(values, id),
+        untouched: false,
+        position: moves ? this.#nextPosition : before.position,
+      })
       .where("id", "=", id)
       .returningAll()
       .executeTakeFirstOrThrow();
@@ -113,6 +117,7 @@ export class MenuEdit {
     if (after.price !== before.price || after.cost !== before.cost) {
       await this.#keepPastPrice(before, after);
     }
+    if (after.shelfLifeDays !== before.shelfLifeDays) await this.#revalue(id, "leftovers");
   }
 
   #note(product: Product): void {
@@ -155,18 +160,19 @@ export class MenuEdit {
         .where("productId", "=", productId)
         .where(column, "is", null)
         .executeTakeFirstOrThrow();
-      if (numUpdatedRows > 0) await this.#revalue(productId, column);
+      if (numUpdatedRows > 0)
+        await this.#revalue(productId, column === "cost" ? "leftovers" : "sales");
     }
   }
 
-  /** A cost only values leftovers, which a new store has on few of its days. */
-  async #revalue(productId: string, column: "price" | "cost"): Promise<void> {
+  /** A new store knows its leftovers on few of its days, so those are quick to work out again. */
+  async #revalue(productId: string, what: "sales" | "leftovers"): Promise<void> {
     const storeId = this.#store.id;
     const first = await this.#services.db
       .selectFrom("productDays")
       .select("date")
       .where((eb) => eb.and({ storeId, productId }))
-      .$if(column === "cost", (query) => query.where("discarded", "is not", null))
+      .$if(what === "leftovers", (query) => query.where("discarded", "is not", null))
       .orderBy("date")
       .limit(1)
       .executeTakeFirst();

@@ -3,6 +3,7 @@ import { parse } from "@daybake/core/fields";
 import { MAX_PRODUCTS, productBasicsSchema, productName } from "@daybake/core/menu";
 import { currencyDecimals, fromMajorUnits, toMajorUnits } from "@daybake/core/money";
 import { Refusal } from "@daybake/core/refusal";
+import type { DecimalMark } from "@daybake/core/till-files";
 import { decimalMarkOf, itemKey, parseNumber, readTable } from "@daybake/tills";
 import { type Cell, toCsv, unescapeFormula } from "../../platform/csv.ts";
 import type { Product } from "../../platform/database/tables/menu.ts";
@@ -41,6 +42,13 @@ export function writeMenuFile(menu: Product[], currency: string): string {
   );
 }
 
+/** 1,250 and 1.250 are open to doubt, except in a currency that has three decimals or none. */
+function markIn(cell: string, currency: string): DecimalMark | undefined {
+  const decimals = currencyDecimals(currency);
+  if (decimals !== 0 && decimals !== 3) return undefined;
+  return cell.includes(",") === (decimals === 3) ? "comma" : "point";
+}
+
 /** What the file leaves empty is absent from a row. */
 export async function readMenuFile(bytes: Uint8Array, currency: string): Promise<NewProduct[]> {
   const { rows } = await readTable<Column>(bytes, {
@@ -49,13 +57,15 @@ export async function readMenuFile(bytes: Uint8Array, currency: string): Promise
     maxRows: MAX_PRODUCTS,
   });
   const numbers = rows.flatMap(({ cells }) => NUMBERS.map((column) => cells[column] ?? ""));
-  // 1.250 could be a thousand and more, except in a currency that has three decimals.
-  const mark = decimalMarkOf(numbers) ?? (currencyDecimals(currency) === 3 ? "point" : undefined);
+  const mark = decimalMarkOf(numbers);
   const seen = new Set<string>();
 
   function readCell(column: Column, cell: string): Cell {
     if (!NUMBERS.includes(column)) return unescapeFormula(cell);
-    const number = parseNumber(cell, mark);
+    const number = parseNumber(
+      cell,
+      mark ?? (MONEY.includes(column) ? markIn(cell, currency) : undefined),
+    );
     if (number === null) {
       throw new Refusal("invalid", `"${cell}" under ${COLUMNS[column][0]} is not a clear number.`);
     }

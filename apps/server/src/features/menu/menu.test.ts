@@ -1,6 +1,9 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
+import { eachDay } from "@daybake/core/days";
 import { expect, test } from "vitest";
+import { putSheet } from "../../testing/kitchen.ts";
+import { ALL_HISTORY, storeChanged } from "../changes/refresh.ts";
 import { importSales } from "../sales/import-sales.ts";
 import { setup } from "../../testing/setup.ts";
 import { asOwner, daysOf, storeThatSold } from "../../testing/trade.ts";
@@ -177,4 +180,41 @@ test("an owner copies a menu from her other store, and from nobody else's", asyn
   expect((await call("GET", "/menu")).body.products).toMatchObject([
     { name: "Bun", price: 100, cost: 30, startingQuantity: 100 },
   ]);
+});
+
+test.for([
+  ["TND", "1,250", 1250],
+  ["KWD", "1.250", 1250],
+  ["JPY", "1,200", 1200],
+  ["CLP", "1.200", 1200],
+])("in %s, a price of %s is %i of its smallest unit", async ([currency, price, units]) => {
+  const { daybake, make, db } = await menu(1);
+  const store = await make.store({ currency });
+  await asOwner(daybake, store).call("POST", "/menu/file", text(`name;price\nLoaf;${price}`));
+  const saved = db.selectFrom("products").select("price").where("storeId", "=", store.id);
+  expect(await saved.execute()).toEqual([{ price: units }]);
+});
+
+test("a product that the till does not know is planned from its counts", async () => {
+  const { daybake, make, db, store, sheet } = await menu(100);
+  const quiche = await make.product(store, { name: "Quiche", startingQuantity: 20 });
+  const counts = eachDay({ from: "2027-02-28", to: "2027-03-09" }).map((date) => {
+    return { storeId: store.id, date, productId: quiche.id, made: 20, discarded: 2, kept: 0 };
+  });
+  await db.insertInto("kitchenDays").values(counts).execute();
+  await storeChanged(daybake.services, store.id, ALL_HISTORY);
+  expect(Math.abs((await sheet("2027-03-11")).Quiche - 18)).toBeLessThanOrEqual(2);
+  const sold = db.selectFrom("productDays").select("sold").where("productId", "=", quiche.id);
+  expect(await sold.distinct().execute()).toEqual([{ sold: 18 }]);
+});
+
+test("a new shelf life corrects estimated waste at once", async () => {
+  const daybake = await setup();
+  const store = await storeThatSold(daybake, daysOf(14, 30));
+  await putSheet(daybake, { storeId: store.id, date: "2027-03-09" }, [store.bun]);
+  const { call } = asOwner(daybake, store);
+  const waste = async () => (await call("GET", "/insights")).body.sevenDays.wastePercent;
+  expect(await waste()).toBe(20);
+  await call("PATCH", "/menu", { products: [{ id: store.bun.id, shelfLifeDays: 2 }] });
+  expect(await waste()).toBe(0);
 });

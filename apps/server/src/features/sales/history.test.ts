@@ -3,23 +3,13 @@ import { timeFromMinutes } from "@daybake/core/times";
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { dumpTables } from "../../testing/dump.ts";
+import { importer } from "../../testing/importer.ts";
 import { salesIn } from "../../testing/sales.ts";
-import { setup } from "../../testing/setup.ts";
-import { importFile } from "./import-file.ts";
+import { asOwner } from "../../testing/trade.ts";
 import { undoImport } from "./imports.ts";
 
-const HEADER = "Date,Time,Item,Quantity,Unit price";
 const FIRST = "2027-03-01";
 const DAYS = 5;
-
-async function importer() {
-  const daybake = await setup();
-  const bring = (store, rows, { header = HEADER, ...options } = {}) => {
-    const bytes = Buffer.from([header, ...rows].join("\n"));
-    return importFile(daybake.services, store, bytes, { name: "", source: "file", ...options });
-  };
-  return { ...daybake, bring };
-}
 
 // Few moments and items, so that equal rows and shared minutes are common.
 const sale = fc.record({
@@ -159,4 +149,37 @@ test("late sales correct the figures and the drafts, and leave the ready sheet a
   expect(await quantityOn("2027-03-10")).toBe(ready);
   const yesterday = db.selectFrom("dayStats").select("salesTotal").where("date", "=", "2027-03-09");
   expect(await yesterday.execute()).toEqual([{ salesTotal: 8000 }]);
+});
+
+test("undoing a wrong first file takes its products and its sheet, and spares an edited one", async () => {
+  const { bring, services, tick, ...daybake } = await importer();
+  const store = await daybake.make.store();
+  const { call, sheet } = asOwner(daybake, store);
+  const wrong = await bring(store, steadyTrade(), { header: "Date,Time,Item,Quantity" });
+  await tick();
+  await undoImport(services, store, wrong.importId);
+  const right = await bring(store, ["2027-03-09,08:00,Rye,9,3.00", "2027-03-09,08:00,Pie,9,3.00"]);
+  await tick();
+  expect(Object.keys(await sheet("2027-03-10")).toSorted()).toEqual(["Pie", "Rye"]);
+
+  const names = () => daybake.db.selectFrom("products").select(["id", "name"]).execute();
+  const [{ id }] = await names();
+  await call("PUT", `/products/${id}`, { name: "Renamed", section: "Bread" });
+  await undoImport(services, store, right.importId);
+  expect(await names()).toEqual([{ id, name: "Renamed" }]);
+});
+
+test("sales without a price are valued like the item's others, or else at its menu price", async () => {
+  const { make, db, bring, runJobs } = await importer();
+  const store = await make.store();
+  await make.product(store, { name: "Tart", price: 300 });
+  await bring(store, [
+    `${FIRST},08:00,Bun,19,`,
+    `${FIRST},09:00,Bun,1,2.00`,
+    `${FIRST},09:00,Tart,2,`,
+  ]);
+  await runJobs();
+  expect(await db.selectFrom("dayStats").select("salesTotal").execute()).toEqual([
+    { salesTotal: 4600 },
+  ]);
 });

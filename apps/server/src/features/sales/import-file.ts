@@ -13,12 +13,10 @@ const READING_SHARE = 0.4;
 
 export interface FileOptions extends Pick<
   ImportOptions,
-  "name" | "source" | "onProgress" | "onLive"
+  "name" | "source" | "keyName" | "replace" | "onProgress" | "onLive"
 > {
   /** Laid over what the store answered for earlier files with the same columns. */
   answers?: FileAnswers;
-  /** The file's days take the place of what is there. */
-  replace?: boolean;
   /** Import the other rows of a file with unread ones, instead of refusing it. */
   skipUnread?: boolean;
 }
@@ -70,7 +68,6 @@ export async function importFile(
   const result = await importLedger(services, store, ledger, {
     ...options,
     till: reading.till,
-    wholeDays: options.replace ? "own" : undefined,
     onProgress: (share) => options.onProgress?.(READING_SHARE + share * (1 - READING_SHARE)),
   });
   await remember(services, store, reading, result.importId);

@@ -14,7 +14,7 @@ import { type ImportPlan, type Origin, planImport } from "./plan-import.ts";
 import { proposeProducts, tradeOf } from "./proposals/products.ts";
 
 const LINES_PER_TURN = 10_000;
-const ENTRIES_AT_ONCE = 500;
+const DAYS_AT_ONCE = 500;
 /** The share of an import's time that goes into saving its lines; the rest goes into the sums. */
 const SAVING_SHARE = 0.4;
 
@@ -74,14 +74,14 @@ export function importLedger(
       dates: plan.changed,
       onProgress: (share) => options.onProgress?.(SAVING_SHARE + share * (1 - SAVING_SHARE)),
       async finish(live) {
-        const productIds = await proposeProducts(live, storeId, {
+        await proposeProducts(live, storeId, {
           items: plan.items,
           trades,
           latest,
         });
         await live.db
           .updateTable("imports")
-          .set({ status: "live", productIds })
+          .set({ status: "live" })
           .where("id", "=", importId)
           .execute();
         await options.onLive?.(live, result);
@@ -101,7 +101,7 @@ async function stageLines(
   edit: Edit,
   storeId: string,
   plan: ImportPlan,
-  { name, source, till, onProgress }: ImportOptions,
+  { name, source, till, keyName, replace = false, onProgress }: ImportOptions,
 ): Promise<number> {
   const { id: importId } = await edit.step((db) =>
     db
@@ -111,6 +111,7 @@ async function stageLines(
         name,
         source,
         till,
+        keyName,
         status: "loading",
         digest: plan.digest,
         summary: JSON.stringify(plan.summary),
@@ -120,8 +121,14 @@ async function stageLines(
       .returning("id")
       .executeTakeFirstOrThrow(),
   );
-  for (const chunk of inChunks(plan.entries, ENTRIES_AT_ONCE)) {
-    const rows = chunk.map((entry) => ({ ...entry, storeId, importId }));
+  for (const chunk of inChunks(plan.days, DAYS_AT_ONCE)) {
+    const rows = chunk.map(({ date, digest }) => ({
+      storeId,
+      date,
+      importId,
+      digest,
+      isWhole: replace,
+    }));
     await edit.step((db) => db.insertInto("importDays").values(rows).execute());
   }
 

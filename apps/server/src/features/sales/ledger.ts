@@ -73,10 +73,13 @@ function toMoney(amount: number): number {
   return (Math.abs(amount - nearest) < 0.25 ? nearest : roundMoney(amount)) || 0;
 }
 
-/** The same before and after a spreadsheet has had the number. */
+/** What a spreadsheet leaves of a long number: 15 digits, or fewer and an exponent. */
+const CUT_SHORT = /^(\d{15}0+|[\d.,]+e\+\d+)$/i;
+
+/** The same with and without the leading zeros that a spreadsheet drops. */
 function receiptHash(receipt = ""): number {
   const number = Number(receipt);
-  if (Number.isSafeInteger(number)) return number % 2 ** 30;
-  // A spreadsheet keeps 15 digits, which makes all long numbers alike.
-  return Number.isFinite(number) ? NO_RECEIPT : crc32(receipt.trim()) >>> 2;
+  const isWhole = Number.isInteger(number) && number < 1e15 && !receipt.includes("+");
+  if (isWhole) return number % 2 ** 30;
+  return CUT_SHORT.test(receipt.trim()) ? NO_RECEIPT : crc32(receipt.trim()) >>> 2;
 }

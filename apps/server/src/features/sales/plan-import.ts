@@ -1,14 +1,15 @@
 // What an import would do. The preview shows it, and the import carries it out.
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { type Day, type DayRange, eachDay } from "@daybake/core/days";
+import { isDeepStrictEqual } from "node:util";
+import type { Day } from "@daybake/core/days";
 import type { ImportSource } from "@daybake/core/imports";
 import { sql } from "kysely";
 import type { Database } from "../../platform/database/connection.ts";
 import type { SalesSummary } from "../../platform/database/tables/sales.ts";
-import { accountsOn, importDaysOf, inChunks } from "./history/accounts.ts";
-import { addUnits } from "./history/daily-sums.ts";
-import { type DayLines, type DigestedDay, digestOf } from "./history/day-lines.ts";
-import { mergeDay } from "./history/overlap.ts";
+import { accountsOn, importDaysOf, inChunks, TOLD } from "./history/accounts.ts";
+import { addUnits, sumDay } from "./history/daily-sums.ts";
+import { type DayLines, type DigestedDay, digestOf, type Sale } from "./history/day-lines.ts";
+import { type Account, mergeDay, withoutDoubles } from "./history/overlap.ts";
 import type { Ledger } from "./ledger.ts";
 import { type MatchedItem, matchItems } from "./till-items.ts";
 
@@ -18,20 +19,19 @@ export interface Origin {
   source: ImportSource;
   /** Sales of two different tills always add up. Name Square's as "Square", as its files are. */
   till?: string | null;
-  /**
-   * The dates of which these lines are all the sales, so that they take the place of earlier
-   * imports'. "own" is every date that has a line. Without it, an import only adds and corrects.
-   */
-  wholeDays?: DayRange | "own";
+  /** So do those of two keys with different names. */
+  keyName?: string | null;
+  /** Its days take the place of earlier imports'. Otherwise, it only adds and corrects. */
+  replace?: boolean;
+  /** It counts even if the same was sent before, and has been corrected since. */
+  isLatest?: boolean;
 }
 
 export interface ImportPlan {
   items: MatchedItem[];
   /** By date. */
   days: DigestedDay[];
-  /** Every date that the import speaks of, with or without lines. */
-  entries: { date: Day; digest: string | null; isWhole: boolean }[];
-  /** Those of them that it says something new about. */
+  /** The dates that it says something new about. */
   changed: Day[];
   digest: string;
   /** These very sales are there already. */
@@ -54,7 +54,7 @@ export async function planImport(
   db: Database,
   storeId: string,
   ledger: Ledger,
-  { source, till = null, wholeDays }: Origin,
+  { source, till = null, keyName = null, replace: isWhole = false, isLatest }: Origin,
 ): Promise<ImportPlan> {
   const items = await matchItems(db, storeId, ledger.items.all);
   const ids = items.map(({ id }) => id);
@@ -69,40 +69,42 @@ export async function planImport(
     await nextTurn();
   }
 
-  const digests = new Map(days.map(({ date, digest }) => [date, digest]));
-  const whole = new Set(wholeDays === "own" ? digests.keys() : wholeDays && eachDay(wholeDays));
-  const entries = [...new Set([...digests.keys(), ...whole])].sort().map((date) => {
-    return { date, digest: digests.get(date) ?? null, isWhole: whole.has(date) };
-  });
-  const digest = digestOf([till, entries]);
+  const teller = { source, till, keyName };
+  const digest = digestOf([till, keyName, isWhole, days.map((day) => [day.date, day.digest])]);
 
   const history = { db, storeId, known: new Map(days.map((day) => [day.digest, day.lines])) };
   const newest = await importDaysOf(history)
     .distinctOn("date")
-    .select(["date", "importDays.digest", "isWhole", "till"])
-    .where("date", ">=", entries[0]?.date ?? sql<Day>`null`)
-    .where("date", "<=", entries.at(-1)?.date ?? sql<Day>`null`)
+    .select(TOLD)
+    .where("date", ">=", days[0]?.date ?? sql<Day>`null`)
+    .where("date", "<=", days.at(-1)?.date ?? sql<Day>`null`)
     .orderBy("date")
     .orderBy("imports.id", "desc")
     .execute();
   const before = new Map(newest.map((entry) => [entry.date, entry]));
-  const changed = entries.filter((entry) => {
-    const last = before.get(entry.date);
-    return last?.digest !== entry.digest || last.till !== till || (entry.isWhole && !last.isWhole);
+  const changed = days.flatMap((day) => {
+    const last = before.get(day.date);
+    const isSame = last?.digest === day.digest && last.till === till && last.keyName === keyName;
+    return isSame && (last.isWhole || !isWhole) ? [] : day.date;
   });
 
+  let corrects = false;
   for (const chunk of inChunks(days.filter(({ date }) => before.has(date)))) {
     const accounts = await accountsOn(
       history,
       chunk.map(({ date }) => date),
     );
-    for (const day of chunk) {
-      const lines = day.lines();
-      const earlier = accounts.get(day.date) ?? [];
-      const had = mergeDay(earlier).length;
-      const has = mergeDay([...earlier, { source, till, lines, isWhole: false }]).length;
-      summary.overlappingDays += Math.sign(had);
-      summary.repeatedLines += Math.min(had + lines.seconds.length - has, lines.seconds.length);
+    for (const { date, lines } of chunk) {
+      const [earlier, added] = [
+        accounts.get(date) ?? [],
+        { ...teller, lines: lines(), isWhole: false },
+      ];
+      const [had, has] = [salesIn(earlier), salesIn([...earlier, added])];
+      const count = added.lines.seconds.length;
+      summary.overlappingDays += Math.sign(had.length);
+      summary.repeatedLines += Math.min(had.length + count - has.length, count);
+      if (isLatest)
+        corrects ||= !isDeepStrictEqual(new Set(sumDay(date, had)), new Set(sumDay(date, has)));
     }
     await nextTurn();
   }
@@ -113,17 +115,13 @@ export async function planImport(
     .select("id")
     .where((eb) => eb.and({ storeId, digest, status: "live" }))
     .executeTakeFirst();
-  const isRepeat =
-    entries.length === 0 || (sentBefore !== undefined && (!wholeDays || changed.length === 0));
-  return {
-    items,
-    days,
-    entries,
-    changed: changed.map(({ date }) => date),
-    digest,
-    isRepeat,
-    summary,
-  };
+  const counts = isWhole ? changed.length > 0 : corrects;
+  const isRepeat = days.length === 0 || (sentBefore !== undefined && !counts);
+  return { items, days, changed, digest, isRepeat, summary };
+}
+
+function salesIn(accounts: Account[]): Sale[] {
+  return withoutDoubles(mergeDay(accounts));
 }
 
 function addTo(summary: SalesSummary, date: Day, { quantities, revenues }: DayLines): void {

@@ -40,24 +40,28 @@ export async function matchItems(
 
 /** After an undo: forgets the items that no live import has, and the untouched products made for them. */
 export async function forgetUnsoldItems(db: Database, storeId: string): Promise<void> {
-  const listed = (column: "till_item_ids" | "product_ids", status: "live" | "undone") => {
-    return sql`select unnest(${sql.ref(column)}) from imports where store_id = ${storeId} and status = ${status}`;
+  const listed = (status: "live" | "undone") => {
+    return sql`select unnest(till_item_ids) from imports where store_id = ${storeId} and status = ${status}`;
   };
   await sql`
     delete from till_items
     where store_id = ${storeId} and not reviewed
-      and id in (${listed("till_item_ids", "undone")})
-      and id not in (${listed("till_item_ids", "live")})
+      and id in (${listed("undone")}) and id not in (${listed("live")})
   `.execute(db);
-  await sql`
+  const { numAffectedRows } = await sql`
     delete from products
-    where id in (${listed("product_ids", "undone")})
-      and cost is null and batch_size = 1 and minimum = 0 and starting_quantity is null
+    where store_id = ${storeId} and untouched
       and not exists (select from till_items where product_id = products.id)
       and not exists (select from order_lines where product_id = products.id)
       and not exists (select from kitchen_days where product_id = products.id)
       and not exists (
-        select from sheet_items join sheets on sheets.id = sheet_id
-        where product_id = products.id and status = 'ready')
+        select from sheet_items
+        where product_id = products.id and (edited or checked_at is not null))
+  `.execute(db);
+  if (!numAffectedRows) return;
+  // A sheet that had nothing else is made again from the next import.
+  await sql`
+    delete from sheets
+    where store_id = ${storeId} and not exists (select from sheet_items where sheet_id = sheets.id)
   `.execute(db);
 }

@@ -42,7 +42,7 @@ export const tillLinkRoutes = router()
       const { replace, skipUnread, ...answers } = c.req.valid("query");
       const name = await noteUsed(services, keyId);
       const bytes = new Uint8Array(await c.req.arrayBuffer());
-      const options = { name, source: "api", answers, replace, skipUnread } as const;
+      const options = { name, keyName: name, source: "api", answers, replace, skipUnread } as const;
       return c.json(await importFile(services, store, bytes, options));
     },
   );

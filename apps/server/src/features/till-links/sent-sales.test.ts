@@ -89,3 +89,18 @@ test("a quantity of 0 voids a line that was sent before", async () => {
   await send({ ...BUN, quantity: 0, total: 0 });
   expect(await sales()).toEqual(["2027-03-09 Bun: 1 for 120"]);
 });
+
+test("two keys' sales add up, and each corrects and replaces only its own", async () => {
+  const { send, sales, request, store } = await keyed();
+  const keys = `/stores/${store.id}/till-keys`;
+  const { key } = (await request("POST", keys, store.owner.token, { name: "Kiosk" })).body;
+  const total = (quantity) => ({ soldAt: "2027-03-09", item: "Tart", quantity });
+  await send(total(10));
+  await request("POST", "/till/sales", key, { lines: [total(10)] });
+  expect(await sales()).toEqual(["2027-03-09 Tart: 20"]);
+  await request("POST", "/till/sales", key, { lines: [total(4)], replace: true });
+  await send(total(12));
+  expect(await sales()).toEqual(["2027-03-09 Tart: 16"]);
+  await send(total(10));
+  expect(await sales()).toEqual(["2027-03-09 Tart: 14"]);
+});

@@ -71,6 +71,6 @@ export function receiveSales(
     const revenue = total == null ? null : toMajorUnits(total, store.currency);
     return { ...moment, item, quantity, revenue, category, receipt: receipt ?? "" };
   });
-  const wholeDays = replace ? "own" : undefined;
-  return importSales(services, store, sales, { name: keyName, source: "api", wholeDays });
+  const origin = { name: keyName, keyName, source: "api", replace, isLatest: true } as const;
+  return importSales(services, store, sales, origin);
 }

@@ -23,11 +23,14 @@ export function importDaysOf({ db, storeId, adding = 0, removing = 0 }: History)
     .where("imports.id", "!=", removing);
 }
 
+/** What makes an account, apart from its lines. */
+export const TOLD = ["date", "importDays.digest", "isWhole", "source", "till", "keyName"] as const;
+
 /** Each date's accounts, oldest first. Ask for a few weeks at a time. */
 export async function accountsOn(history: History, dates: Day[]): Promise<Map<Day, Account[]>> {
   const { db, storeId, known } = history;
   const all = await importDaysOf(history)
-    .select(["date", "importDays.digest", "isWhole", "source", "till"])
+    .select(TOLD)
     .where("date", "=", sql<Day>`any(${dates})`)
     .orderBy("imports.id")
     .execute();
@@ -36,11 +39,11 @@ export async function accountsOn(history: History, dates: Day[]): Promise<Map<Da
   const lastRepeat = new Map(keys.map((key, index) => [key, index]));
   const accounts = all.filter((_, index) => lastRepeat.get(keys[index] ?? "") === index);
 
-  const missing = accounts.flatMap(({ digest }) => (digest && !known?.has(digest) ? digest : []));
+  const missing = accounts.flatMap(({ digest }) => (known?.has(digest) ? [] : digest));
   const loaded = await loadDayLines(db, storeId, dates, missing);
-  const withLines = accounts.map((account) => {
-    const digest = account.digest ?? "";
-    return { ...account, lines: known?.get(digest)?.() ?? loaded.get(digest) ?? null };
+  const withLines = accounts.flatMap((account) => {
+    const lines = known?.get(account.digest)?.() ?? loaded.get(account.digest);
+    return lines ? { ...account, lines } : [];
   });
   return Map.groupBy(withLines, ({ date }) => date);
 }

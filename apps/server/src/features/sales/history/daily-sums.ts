@@ -1,13 +1,13 @@
 import { addDays, type Day, weekdayOf } from "@daybake/core/days";
+import { roundMoney } from "@daybake/core/money";
+import { SECONDS_PER_DAY } from "@daybake/core/times";
 import { sql } from "kysely";
 import type { Database } from "../../../platform/database/connection.ts";
 import type { DailySum } from "../../../platform/database/tables/sales.ts";
 import { accountsOn, type History } from "./accounts.ts";
 import { NO_TIME, type Sale } from "./day-lines.ts";
 import type { NightEnds } from "./nights.ts";
-import { mergeDay } from "./overlap.ts";
-
-const SECONDS_PER_DAY = 86_400;
+import { mergeDay, withoutDoubles } from "./overlap.ts";
 
 export type Sum = Omit<DailySum, "storeId">;
 
@@ -21,23 +21,22 @@ export async function tradingDays(
   const isNight = ({ seconds }: Sale, end: number): boolean => seconds !== NO_TIME && seconds < end;
   const mornings = dates.map((date) => addDays(date, 1)).filter(endOn);
   const accounts = await accountsOn(history, [...new Set([...dates, ...mornings])]);
-  const merged = new Map([...accounts].map(([date, ofDate]) => [date, mergeDay(ofDate)]));
 
   return new Map(
     dates.map((date) => {
       const next = addDays(date, 1);
       const [start, end] = [endOn(date), endOn(next)];
-      const day = (merged.get(date) ?? []).filter((sale) => !isNight(sale, start));
-      const night = (merged.get(next) ?? [])
-        .filter((sale) => isNight(sale, end))
-        .map((sale) => ({ ...sale, seconds: sale.seconds + SECONDS_PER_DAY }));
-      return [date, day.concat(night)];
+      const day = mergeDay(accounts.get(date) ?? [], (sale) => !isNight(sale, start));
+      const night = end ? mergeDay(accounts.get(next) ?? [], (sale) => isNight(sale, end)) : [];
+      for (const sale of night) sale.seconds += SECONDS_PER_DAY;
+      return [date, withoutDoubles(day.concat(night))];
     }),
   );
 }
 
 export function sumDay(date: Day, sales: Sale[]): Sum[] {
   const sums = new Map<number, Sum>();
+  const unpriced = new Map<Sum, number>();
   for (const { tillItemId, quantity, revenue, seconds } of sales) {
     if (quantity === 0 && !revenue) continue;
     let sum = sums.get(tillItemId);
@@ -46,7 +45,8 @@ export function sumDay(date: Day, sales: Sale[]): Sum[] {
       sums.set(tillItemId, sum);
     }
     sum.quantity = addUnits(sum.quantity, quantity);
-    if (revenue !== null) sum.revenue = (sum.revenue ?? 0) + revenue;
+    if (revenue === null) unpriced.set(sum, (unpriced.get(sum) ?? 0) + quantity);
+    else sum.revenue = (sum.revenue ?? 0) + revenue;
     if (seconds === NO_TIME) continue;
 
     const hour = Math.floor(seconds / 3600);
@@ -56,6 +56,11 @@ export function sumDay(date: Day, sales: Sale[]): Sum[] {
     // A refund does not show that the item was still on the shelf.
     if (quantity > 0)
       sum.lastSaleMinute = Math.max(sum.lastSaleMinute ?? 0, Math.floor(seconds / 60));
+  }
+  // Lines without a price are worth what that item's others were.
+  for (const [sum, units] of unpriced) {
+    const priced = addUnits(sum.quantity, -units);
+    if (sum.revenue && priced > 0) sum.revenue = roundMoney((sum.revenue * sum.quantity) / priced);
   }
   return [...sums.values()];
 }

@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 import { promisify } from "node:util";
 import { gunzipSync, gzip } from "node:zlib";
 import type { Day } from "@daybake/core/days";
+import type { ImportSource } from "@daybake/core/imports";
 import type { Money } from "@daybake/core/money";
 import { sql } from "kysely";
 import type { Database } from "../../../platform/database/connection.ts";
@@ -20,23 +21,33 @@ export interface DayLines {
   receipts: number[];
 }
 
+/** Where an import's sales come from. Null is not known. */
+export interface Teller {
+  source: ImportSource;
+  till: string | null;
+  keyName: string | null;
+}
+
 export interface Sale {
   seconds: number;
   tillItemId: number;
   quantity: number;
   revenue: Money | null;
   receipt: number;
-  till: string | null;
+  teller: Teller;
+  /** It stands for all of that item's sales on the day. */
+  isTotal: boolean;
 }
 
-export function salesOf(lines: DayLines, till: string | null): Sale[] {
+export function salesOf(lines: DayLines, teller: Teller): Sale[] {
   return lines.seconds.map((seconds, index) => ({
     seconds,
     tillItemId: lines.tillItemIds[index] ?? 0,
     quantity: lines.quantities[index] ?? 0,
     revenue: lines.revenues[index] ?? null,
     receipt: lines.receipts[index] ?? NO_RECEIPT,
-    till,
+    teller,
+    isTotal: false,
   }));
 }
 

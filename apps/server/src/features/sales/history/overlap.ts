@@ -1,41 +1,78 @@
 // How several imports' accounts of one date become one, in which each sale counts once.
-import type { ImportSource } from "@daybake/core/imports";
-import { type DayLines, NO_RECEIPT, NO_TIME, type Sale, salesOf } from "./day-lines.ts";
+import {
+  type DayLines,
+  NO_RECEIPT,
+  NO_TIME,
+  type Sale,
+  salesOf,
+  type Teller,
+} from "./day-lines.ts";
+import { withoutRepeats } from "./repeats.ts";
 
 /** What one import says of one date. */
-export interface Account {
-  source: ImportSource;
-  till: string | null;
+export interface Account extends Teller {
   isWhole: boolean;
-  lines: DayLines | null;
+  lines: DayLines;
 }
 
 const MINUTES_AND_UNTIMED = 1441;
 
-/** Oldest account first. */
-export function mergeDay(accounts: Account[]): Sale[] {
-  const [oldest, ...later] = standing(accounts).map(({ lines, till }) => {
-    return lines ? salesOf(lines, till) : [];
+/**
+ * Oldest account first. `part` picks the sales of one trading day from a date that has two: an
+ * account says nothing of a part in which it has no sales. Pass the result to `withoutDoubles`.
+ */
+export function mergeDay(accounts: Account[], part: (sale: Sale) => boolean = () => true): Sale[] {
+  const told = accounts.flatMap((account) => {
+    const sales = salesOf(account.lines, account).filter(part);
+    return sales.length > 0 ? { ...account, sales } : [];
   });
-  if (!oldest || later.length === 0) return oldest ?? [];
+  const [oldest = [], ...later] = standing(told).map(({ sales }) => markTotals(sales));
+  if (later.length === 0) return oldest;
 
   const byMoment = Map.groupBy(oldest, momentKey);
   for (const sales of later) {
     for (const [key, newer] of Map.groupBy(sales, momentKey)) {
-      byMoment.set(key, [...withoutRepeats(byMoment.get(key) ?? [], newer), ...newer]);
+      const { same = [], other = [] } = Object.groupBy(byMoment.get(key) ?? [], (old) => {
+        return newer[0] && mayBeOneTill(old.teller, newer[0].teller) ? "same" : "other";
+      });
+      byMoment.set(key, other.concat(withoutRepeats(same, newer), newer));
     }
   }
-  const merged = [...byMoment.values()].flat();
-  // A file with a few empty times is not a file of totals.
-  const hasTotals = [oldest, ...later].some((sales) => {
-    return sales.length > 0 && sales.every(({ seconds }) => seconds === NO_TIME);
-  });
-  return hasTotals ? withoutDoubledTotals(merged) : merged;
+  return [...byMoment.values()].flat();
 }
 
-/** Two tills' sales add up. Sales from an unknown till may be those of any. */
-function mayBeOneTill(a: { till: string | null }, b: { till: string | null }): boolean {
-  return a.till === b.till || a.till === null || b.till === null;
+/** Where one import gives an item's total and others its single sales, the fuller counts. */
+export function withoutDoubles(sales: Sale[]): Sale[] {
+  if (!sales.some(({ isTotal }) => isTotal)) return sales;
+  return [...Map.groupBy(sales, (sale) => sale.tillItemId).values()].flatMap((ofItem) => {
+    let singles = ofItem.filter(({ isTotal }) => !isTotal);
+    const totals = ofItem.filter(({ isTotal, teller, quantity }) => {
+      if (!isTotal) return false;
+      const isRival = (sale: Sale): boolean => mayBeOneTill(sale.teller, teller);
+      // Before refunds, which may have come after the total was taken.
+      const sold = singles.filter(isRival).reduce((sum, one) => sum + Math.max(one.quantity, 0), 0);
+      if (quantity <= sold) return false;
+      singles = singles.filter((sale) => !isRival(sale));
+      return true;
+    });
+    return singles.concat(totals);
+  });
+}
+
+/** An item's only line is its total for the day if it has neither a time nor a receipt. */
+function markTotals(sales: Sale[]): Sale[] {
+  if (sales.every(({ seconds }) => seconds !== NO_TIME)) return sales;
+  for (const [sale, another] of Map.groupBy(sales, ({ tillItemId }) => tillItemId).values()) {
+    if (!sale || another) continue;
+    sale.isTotal = sale.seconds === NO_TIME && sale.receipt === NO_RECEIPT && sale.quantity >= 0;
+  }
+  return sales;
+}
+
+/** Two tills' sales add up, as do two keys'. Sales from an unknown till may be those of any. */
+function mayBeOneTill(a: Teller, b: Teller): boolean {
+  const agree = (one: string | null, other: string | null) => !one || !other || one === other;
+  return agree(a.till, b.till) && agree(a.keyName, b.keyName);
 }
 
 /** Nobody asked for a nightly pull to replace anything, so it leaves an unknown till's sales be. */
@@ -43,56 +80,18 @@ function replaces(whole: Account, earlier: Account): boolean {
   return whole.source === "square" ? earlier.till === whole.till : mayBeOneTill(earlier, whole);
 }
 
-function standing(accounts: Account[]): Account[] {
-  let kept: Account[] = [];
+function standing<Told extends Account>(accounts: Told[]): Told[] {
+  let kept: Told[] = [];
   for (const account of accounts) {
     if (account.isWhole) kept = kept.filter((earlier) => !replaces(account, earlier));
     // Square's connection and its export time a sale differently, and the connection has them all.
-    const isKnown = kept.some(({ source, isWhole, lines, till }) => {
-      return source === "square" && isWhole && lines && till === account.till;
-    });
+    const isKnown = kept.some(({ source, till }) => source === "square" && till === account.till);
     if (!isKnown) kept.push(account);
   }
   return kept;
 }
 
-function momentKey({ tillItemId, seconds }: Sale): number {
-  return tillItemId * MINUTES_AND_UNTIMED + Math.floor(seconds / 60) + 1;
-}
-
-/**
- * Of one item in one minute: the earlier sales that the newer ones do not repeat. Each newer sale
- * stands for one earlier sale at most, so equal rows within an import stay separate sales.
- */
-function withoutRepeats(earlier: Sale[], newer: Sale[]): Sale[] {
-  const left = [...earlier];
-  function takeMatch(sale: Sale, agrees: (old: Sale) => boolean): boolean {
-    const index = left.findIndex((old) => agrees(old) && mayBeOneSale(old, sale));
-    if (index !== -1) left.splice(index, 1);
-    return index !== -1;
-  }
-  const changed = newer.filter((sale) => !takeMatch(sale, (old) => old.quantity === sale.quantity));
-  // What is left may be a correction or a void, but a refund is a line of its own.
-  for (const sale of changed) takeMatch(sale, (old) => old.quantity * sale.quantity >= 0);
-  return left;
-}
-
-/** Seconds and receipts tell sales apart only where both have them: spreadsheets drop either. */
-function mayBeOneSale(a: Sale, b: Sale): boolean {
-  const sameTime = a.seconds === b.seconds || a.seconds % 60 === 0 || b.seconds % 60 === 0;
-  const sameReceipt =
-    a.receipt === b.receipt || a.receipt === NO_RECEIPT || b.receipt === NO_RECEIPT;
-  return sameTime && sameReceipt && mayBeOneTill(a, b);
-}
-
-/** Where one import gives an item's total and another its single sales, the fuller one counts. */
-function withoutDoubledTotals(sales: Sale[]): Sale[] {
-  const units = (some: Sale[]): number => some.reduce((sum, { quantity }) => sum + quantity, 0);
-  return [...Map.groupBy(sales, (sale) => sale.tillItemId).values()].flatMap((ofItem) => {
-    const { timed = [], untimed = [] } = Object.groupBy(ofItem, ({ seconds }) => {
-      return seconds === NO_TIME ? "untimed" : "timed";
-    });
-    if (!timed[0] || !untimed[0] || !mayBeOneTill(timed[0], untimed[0])) return ofItem;
-    return units(untimed) > units(timed) ? untimed : timed;
-  });
+/** A total has a key of its own, since only another total can correct it. */
+function momentKey({ tillItemId, seconds, isTotal }: Sale): number {
+  return isTotal ? -tillItemId : tillItemId * MINUTES_AND_UNTIMED + Math.floor(seconds / 60) + 1;
 }

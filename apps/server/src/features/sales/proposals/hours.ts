@@ -18,7 +18,6 @@ const STEP_MINUTES = 15;
 export async function proposeHours(history: History): Promise<WeekHours> {
   const latest = await importDaysOf(history)
     .select("date")
-    .where("importDays.digest", "is not", null)
     .orderBy("date", "desc")
     .limit(1)
     .executeTakeFirst();

@@ -49,15 +49,15 @@ function usualPrice(prices: Money[]): Money | null {
   return groups.sort((a, b) => b.length - a.length)[0]?.[0] ?? null;
 }
 
-/** Saves the new till items, and gives the ids of the products made for them. */
+/** Saves the new till items, and makes products for them. */
 export async function proposeProducts(
   services: Services,
   storeId: string,
   { items, trades, latest }: { items: MatchedItem[]; trades: Map<number, Trade>; latest: Day },
-): Promise<string[]> {
+): Promise<void> {
   const { db, clock } = services;
   const open = items.filter(({ isNew, isDormant }) => isNew || isDormant);
-  if (open.length === 0) return [];
+  if (open.length === 0) return;
 
   const menu = await db
     .selectFrom("products")
@@ -85,9 +85,9 @@ export async function proposeProducts(
     section: sections.get(itemKey(section)) ?? section,
     position: firstPosition + index,
     price: usualPrice(trade.unitPrices),
+    untouched: true,
     createdAt: clock.now(),
   }));
-  const made: string[] = [];
   for (const chunk of inChunks(products, ROWS_AT_ONCE)) {
     const insert = db
       .insertInto("products")
@@ -95,7 +95,6 @@ export async function proposeProducts(
       .onConflict((clash) => clash.doNothing());
     for (const { id, name } of await insert.returning(["id", "name"]).execute()) {
       productIds.set(itemKey(name), id);
-      made.push(id);
     }
   }
 
@@ -119,7 +118,6 @@ export async function proposeProducts(
   // An item that is back brings its earlier seasons to its product.
   const isBack = guesses.some(({ item, key }) => item.isDormant && productIds.has(key));
   if (isBack) await storeChanged(services, storeId, ALL_HISTORY);
-  return made;
 }
 
 type Wanted = { section: string; trade: Trade };

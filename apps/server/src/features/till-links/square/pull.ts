@@ -93,7 +93,7 @@ async function pull(services: Services, storeId: string): Promise<void> {
       name: `Square, ${link.locationName}`,
       source: "square",
       till: "Square",
-      wholeDays: "own",
+      replace: true,
       async onLive(live) {
         await update(live, done).executeTakeFirstOrThrow(() => {
           return new Refusal("conflict", "Square was disconnected during a pull.");

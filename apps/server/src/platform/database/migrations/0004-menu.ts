@@ -16,6 +16,7 @@ create table products (
   season_from text,
   season_to text,
   retired boolean not null default false,
+  untouched boolean not null default false,
   stance text check (stance in ('less-waste', 'balanced', 'fewer-sell-outs')),
   starting_quantity integer check (starting_quantity >= 0),
   sells_like_id uuid references products on delete set null,

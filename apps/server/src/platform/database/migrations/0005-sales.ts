@@ -5,11 +5,11 @@ create table imports (
   name text not null,
   source text not null check (source in ('file', 'folder', 'api', 'square', 'demo')),
   till text,
+  key_name text,
   status text not null check (status in ('loading', 'live', 'undone')),
   digest text not null,
   summary jsonb not null,
   till_item_ids integer[] not null,
-  product_ids uuid[] not null default '{}',
   created_at timestamptz not null
 );
 create index on imports (store_id, id);
@@ -27,10 +27,9 @@ create table import_days (
   store_id uuid not null references stores on delete cascade,
   date date not null,
   import_id integer not null references imports on delete cascade,
-  digest text,
+  digest text not null,
   is_whole boolean not null,
-  primary key (store_id, date, import_id),
-  check (is_whole or digest is not null)
+  primary key (store_id, date, import_id)
 );
 create index on import_days (import_id);
 

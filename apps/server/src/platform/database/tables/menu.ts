@@ -25,6 +25,8 @@ export interface MenuTables {
     seasonFrom: string | null;
     seasonTo: string | null;
     retired: Generated<boolean>;
+    /** An import proposed it, and nobody has changed it since. */
+    untouched: Generated<boolean>;
     /** Null follows the store. */
     stance: Stance | null;
     startingQuantity: number | null;

@@ -45,13 +45,13 @@ export interface SalesTables {
     source: ImportSource;
     /** Null where it is not known. */
     till: string | null;
+    /** Of the store's key that it came under. */
+    keyName: string | null;
     status: "loading" | "live" | "undone";
     /** Equal for two imports of the same sales. */
     digest: string;
     summary: Json<SalesSummary>;
     tillItemIds: number[];
-    /** The products that it proposed. */
-    productIds: Generated<string[]>;
     createdAt: Date;
   };
   /**
@@ -63,8 +63,7 @@ export interface SalesTables {
     storeId: string;
     date: Day;
     importId: number;
-    /** Null for a whole day without a sale. */
-    digest: string | null;
+    digest: string;
     /** The import has all of this day, and takes the place of earlier ones. */
     isWhole: boolean;
   };
