@@ -1,3 +1,4 @@
+import { putOrder } from "../apps/server/src/testing/sheets.ts";
 import { putSheet } from "../apps/server/src/testing/kitchen.ts";
 import { button, expect, screenshots, test } from "./harness/index.ts";
 
@@ -61,4 +62,25 @@ test("a day takes a note as text, and a hint on a holiday says that it is counte
   await button(page, "Save").click();
   await expect(page.getByText("Noticeably busier")).toBeVisible();
   await screenshots(page, "day");
+
+  await page.getByRole("button", { name: "Remove the note" }).click();
+  await button(page, "Remove").click();
+  await expect(page.getByText(note)).toBeHidden();
+});
+
+test("a day shows its orders, and closing it says that they will not be made", async ({
+  page,
+  daybake,
+  signIn,
+}) => {
+  const store = await daybake.make.store();
+  await putOrder(daybake, await daybake.make.product(store), { date: "2027-03-12", quantity: 100 });
+  await signIn(store.owner, { path: "/days/2027-03-12" });
+  await expect(page.getByText(/100 Croissant/)).toBeVisible();
+  await button(page, "Mark closed / partial").click();
+  await expect(page.getByText(/nobody will make these orders/)).toBeVisible();
+  await screenshots(page, "closure-orders");
+  await button(page, "Save").click();
+  await expect(page.getByText(/It is on no sheet/)).toBeVisible();
+  await screenshots(page, "day-orders");
 });

@@ -1,5 +1,5 @@
 import { daysOf, storeThatSold } from "../apps/server/src/testing/trade.ts";
-import { expect, screenshots, test } from "./harness/index.ts";
+import { expect, screenshots, SIZES, test } from "./harness/index.ts";
 
 test("acceptance 6: seven days of 1,000 in sales and 70 in waste show 7.0%", async ({
   page,
@@ -44,4 +44,22 @@ test("on Basic, Insights and Photos show an upgrade note", async ({ page, daybak
     await signIn(owner, { path: `/${feature.toLowerCase()}` });
     await expect(page.getByText(`${feature} is part of the Plus plan.`)).toBeVisible();
   }
+});
+
+test("large amounts keep to one line on a small phone", async ({ page, daybake, signIn }) => {
+  const store = await storeThatSold(daybake, daysOf(21, 90_000), 9000);
+  await page.setViewportSize(SIZES.small);
+  await signIn(store.owner, { path: "/insights" });
+  for (const amount of ["€18,900", "€630,000"]) {
+    await expect(page.getByText(amount, { exact: true }).first()).toBeVisible();
+    const lineCounts = () => {
+      return page.getByText(amount, { exact: true }).evaluateAll((texts) => {
+        return texts.map((text) =>
+          Math.round(text.clientHeight / Number.parseFloat(getComputedStyle(text).lineHeight)),
+        );
+      });
+    };
+    await expect.poll(async () => new Set(await lineCounts())).toEqual(new Set([1]));
+  }
+  await screenshots(page, "insights-large");
 });

@@ -1,5 +1,6 @@
 import { HOUR, MINUTE } from "../apps/server/src/platform/clock.ts";
 import { putSales, putSheet } from "../apps/server/src/testing/kitchen.ts";
+import { asOwner } from "../apps/server/src/testing/trade.ts";
 import { button, expect, expectAccessible, screenshots, test } from "./harness/index.ts";
 import { enterPairingCode, pairTablet, sheetLine } from "./harness/kitchen.ts";
 import { readyForOffline } from "./harness/offline.ts";
@@ -253,4 +254,66 @@ test("a change that the server refuses is shown, and holds up no other", async (
   await expect.poll(() => recordOf(daybake, baguette)).toBeDefined();
   await button(page, "Dismiss").click();
   await expect(page.getByRole("alert")).toBeHidden();
+});
+
+test("a line raised after its check-off says what is still to bake, and a count can be corrected", async ({
+  page,
+  daybake,
+}) => {
+  const { store, croissant } = await bakery(daybake);
+  await pairTablet(page, daybake, store);
+  await sheetLine(page, "Croissant").click();
+  await allSent(page);
+  await asOwner(daybake, store).call("PUT", `/sheets/${TODAY}/lines/${croissant.id}`, {
+    quantity: 48,
+  });
+  await button(page, "Refresh").click();
+  await expect(page.getByText("Made 36 · 12 still to bake")).toBeVisible();
+  await screenshots(page, "kitchen-raised");
+
+  const thrownAway = page.getByRole("textbox", { name: "Thrown away: Croissant" });
+  await button(page, "Closing count").click();
+  await thrownAway.fill("500");
+  await button(page, "Save count").click();
+  await button(page, "Save as it is").click();
+  await expect.poll(() => recordOf(daybake, croissant)).toMatchObject({ made: 36, discarded: 500 });
+
+  daybake.clock.advance(24 * HOUR);
+  await page.reload();
+  await expect(page.getByRole("heading", { name: "Thursday 11 March" })).toBeVisible();
+  await button(page, "Closing count").click();
+  await button(page, "Open Wednesday's count").click();
+  await expect(thrownAway).toHaveValue("500");
+  await thrownAway.fill("5");
+  await button(page, "Save count").click();
+  await expect.poll(() => recordOf(daybake, croissant)).toMatchObject({ discarded: 5 });
+});
+
+test("a long sheet draws only the rows in view, also behind another screen", async ({
+  page,
+  daybake,
+}) => {
+  const store = await daybake.make.store();
+  const products = [];
+  for (let position = 0; position < 120; position++) {
+    products.push(await daybake.make.product(store, { name: `Bun ${position}`, position }));
+  }
+  await putSheet(daybake, { storeId: store.id, date: TODAY }, products);
+  await pairTablet(page, daybake, store);
+  await sheetLine(page, "Bun 1").hover();
+  await page.mouse.wheel(0, 4000);
+  await expect(sheetLine(page, "Bun 50")).toBeInViewport();
+
+  await button(page, "Notes").click();
+  await expect(page.getByRole("textbox", { name: "New note" })).toBeVisible();
+  await daybake.db.updateTable("sheetItems").set({ quantity: 7 }).execute();
+  await page.waitForResponse("**/kitchen", { timeout: 30_000 });
+  await expectAccessible(page);
+  expect(await page.locator("[role=checkbox]").count()).toBeLessThan(40);
+  await button(page, "Back").click();
+  await expect(sheetLine(page, "Bun 50")).toBeInViewport();
+  await expect(sheetLine(page, "Bun 50")).toHaveAccessibleName("Bun 50, 7 pcs");
+  await page.mouse.move(600, 400);
+  await page.mouse.wheel(0, 40_000);
+  await expect(sheetLine(page, "Bun 119")).toBeInViewport();
 });

@@ -56,6 +56,7 @@ const ACCESS = {
   "GET /stores/:storeId/days/:date": "member",
   "POST /stores/:storeId/days/:date/notes": "member",
   "POST /stores/:storeId/closures": "member",
+  "DELETE /stores/:storeId/notes/:id": "member",
   "DELETE /stores/:storeId/closures/:id": "member",
   "POST /stores/:storeId/hints": "member",
   "DELETE /stores/:storeId/hints/:id": "member",

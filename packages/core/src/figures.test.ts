@@ -31,6 +31,8 @@ test("the formulas are sums over days, which a day of unknown waste does not mov
     }),
   );
   expect([wastePercent([]), moneyLeftOnTable([])]).toEqual([null, null]);
+  const uncounted = (missedSalesEstimate) => [{ leftoverCost: null, missedSalesEstimate }];
+  expect([0, 500].map(uncounted).map(moneyLeftOnTable)).toEqual([null, 500]);
 });
 
 test("usual sales are the median of the last eight, and a day under 40% of them is low", () => {

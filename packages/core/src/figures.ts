@@ -31,10 +31,13 @@ export function wastePercent(days: readonly DayFigures[]): number | null {
   return sales > 0 ? Math.round((1000 * waste) / sales) / 10 : null;
 }
 
+/** Where no leftovers are known it is missed sales alone, and without any of those, unknown. */
 export function moneyLeftOnTable(
   days: readonly Pick<DayFigures, "leftoverCost" | "missedSalesEstimate">[],
 ): Money | null {
-  return sumKnown(days.flatMap((day) => [day.leftoverCost, day.missedSalesEstimate]));
+  const leftovers = sumKnown(days.map((day) => day.leftoverCost));
+  const missed = sumKnown(days.map((day) => day.missedSalesEstimate));
+  return leftovers === null ? missed || null : leftovers + (missed ?? 0);
 }
 
 /** From the earlier same weekdays that had sales and no closure, oldest first. */

@@ -11,7 +11,11 @@ export interface Bake {
 
 export interface ProductRecord {
   checkedAt: Record<LineKind, number | null>;
-  /** The first bake, where it differed from the sheet. */
+  /** The first bake, where the crew entered it. */
+  entered: number | null;
+  /** What the walk-in line said as it was checked off. */
+  checkedUnits: number | null;
+  /** The first bake, by either. */
   made: number | null;
   bakes: Bake[];
   extraMade: number;
@@ -27,6 +31,8 @@ export interface KitchenDay {
 
 export const NOTHING_RECORDED: Readonly<ProductRecord> = {
   checkedAt: { walk_in: null, order: null },
+  entered: null,
+  checkedUnits: null,
   made: null,
   bakes: [],
   extraMade: 0,
@@ -60,13 +66,15 @@ export function standingEvents(events: readonly KitchenEvent[]): KitchenEvent[] 
 
 function apply(record: ProductRecord, event: KitchenEvent): ProductRecord {
   switch (event.type) {
-    case "check":
-      return {
-        ...record,
-        checkedAt: { ...record.checkedAt, [event.kind]: event.on ? event.at : null },
-      };
+    case "check": {
+      const { kind, on, at, units = null } = event;
+      const checkedAt = { ...record.checkedAt, [kind]: on ? at : null };
+      if (kind === "order") return { ...record, checkedAt };
+      const checkedUnits = on ? units : null;
+      return { ...record, checkedAt, checkedUnits, made: record.entered ?? checkedUnits };
+    }
     case "made":
-      return { ...record, made: event.units };
+      return { ...record, entered: event.units, made: event.units ?? record.checkedUnits };
     case "bake": {
       const { bakeId, units, at } = event;
       if (units === 0) return record;

@@ -14,8 +14,9 @@ export const LINE_KINDS = ["walk_in", "order"] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
 
 export type KitchenAction =
-  | { type: "check"; productId: string; kind: LineKind; on: boolean }
-  /** `null` goes back to what the sheet says. */
+  /** `units` is what the line said, so that a later change to it does not rewrite what was made. */
+  | { type: "check"; productId: string; kind: LineKind; on: boolean; units?: number }
+  /** `null` goes back to what was checked off, or else to what the sheet says. */
   | { type: "made"; productId: string; units: number | null }
   /** A bake after the first. 0 units takes it back. */
   | { type: "bake"; productId: string; bakeId: string; units: number }
@@ -65,7 +66,12 @@ function eventOf<Type extends string, Shape extends yup.ObjectShape>(type: Type,
 }
 
 const SCHEMAS = {
-  check: eventOf("check", { productId, kind: choice("Kind", LINE_KINDS).required(), on }),
+  check: eventOf("check", {
+    productId,
+    kind: choice("Kind", LINE_KINDS).required(),
+    on,
+    units: units("Checked off"),
+  }),
   made: eventOf("made", { productId, units: units("Made").nullable().defined() }),
   bake: eventOf("bake", {
     productId,

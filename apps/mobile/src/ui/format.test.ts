@@ -5,6 +5,7 @@ import {
   localDate,
   localDay,
   parseNumber,
+  parseWhole,
   typedNumber,
 } from "./format";
 
@@ -42,4 +43,11 @@ test("money follows its currency's decimals, and an unknown figure is a dash", (
 test("a day survives the device's own clock at either end", () => {
   expect(localDay(localDate("2027-03-28", "00:00"))).toBe("2027-03-28");
   expect(localDay(localDate("2027-10-31", "23:59"))).toBe("2027-10-31");
+});
+
+test("a whole number may be typed with its thousands grouped", () => {
+  expect(["1,300", " 1.300", "12,345,678", "40"].map(parseWhole)).toEqual([
+    1300, 1300, 12_345_678, 40,
+  ]);
+  expect(parseWhole("1,30")).toBe(1.3);
 });

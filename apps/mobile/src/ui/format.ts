@@ -39,7 +39,12 @@ export function formatPercent(percent: Maybe<number>, decimals = 1): string {
 /** From minor units. `whole` leaves out the cents. */
 export function formatMoney(money: Maybe<Money>, currency: string, { whole = false } = {}): string {
   const amount = money == null ? null : toMajorUnits(money, currency);
-  return inLocale(amount, { style: "currency", currency, ...(whole && places(0)) });
+  return inLocale(amount, {
+    style: "currency",
+    currency,
+    currencyDisplay: "narrowSymbol",
+    ...(whole && places(0)),
+  });
 }
 
 /** A number as one would type it: the locale's decimal separator, and no grouping. */
@@ -63,6 +68,13 @@ export function parseNumber(text: string, separator = typedNumber(0.5).charAt(1)
   const [, mark, fraction] = /^-?\d*(?:([.,])(\d*))?$/.exec(typed) ?? [null, null, null];
   if (mark === null || (mark !== separator && fraction?.length === 3)) return Number.NaN;
   return Number(typed.replace(",", "."));
+}
+
+/** As `parseNumber`, for a field without decimals: 1,300 and 1.300 can only be thousands. */
+export function parseWhole(text: string): number | null {
+  return parseNumber(
+    /^\s*[1-9]\d{0,2}([.,]\d{3})+\s*$/.test(text) ? text.replace(/[.,]/g, "") : text,
+  );
 }
 
 /** That day and time on the device's own clock, for `Intl` and pickers: no zone is involved. */

@@ -1,6 +1,6 @@
 import { currencyDecimals, fromMajorUnits, toMajorUnits } from "@daybake/core/money";
 import { type ReactNode, useState } from "react";
-import { parseNumber, typedNumber } from "./format";
+import { parseNumber, parseWhole, typedNumber } from "./format";
 import { Input, type InputProps } from "./input";
 import { fonts } from "./theme";
 
@@ -31,7 +31,7 @@ export function NumberInput({
       value={typing ?? typedNumber(value, decimals)}
       onChangeText={(text) => {
         setTyping(text);
-        onChange(parseNumber(text));
+        onChange(decimals === undefined ? parseWhole(text) : parseNumber(text));
       }}
       onBlur={(event) => {
         if (!Number.isNaN(value)) setTyping(null);
@@ -51,7 +51,7 @@ export function MoneyInput({
   return (
     <NumberInput
       {...props}
-      decimals={currencyDecimals(currency)}
+      decimals={currencyDecimals(currency) || undefined}
       value={value == null ? null : toMajorUnits(value, currency)}
       onChange={(amount) => onChange(amount === null ? null : fromMajorUnits(amount, currency))}
     />

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Inline } from "./layout";
 import { Rule } from "./rule";
 import { Tap } from "./tap";
 import { Text } from "./text";
-import { space } from "./theme";
+import { MONO_WIDTH, space, typeScale } from "./theme";
 
 export interface TableColumn<Item> {
   title: string;
@@ -30,9 +30,16 @@ export function Table<Item>({
   keyOf,
   onPress,
 }: TableProps<Item>): ReactNode {
+  const screen = useWindowDimensions();
+  // A figure must not break between its digits, so its column takes room from the names.
+  const widths = columns.map(({ cell, width = 1 }, index) => {
+    const longest = items.reduce((most, item) => Math.max(most, cell(item).length), 0);
+    const needed = Math.ceil(longest * MONO_WIDTH * typeScale.figure.fontSize * screen.fontScale);
+    return { flex: width, minWidth: index && Math.min(needed, screen.width / columns.length) };
+  });
   const cellsOf = (item: Item): ReactNode =>
-    columns.map(({ title, cell, width = 1 }, index) => (
-      <View key={title} role={onPress ? undefined : "cell"} style={{ flex: width }}>
+    columns.map(({ title, cell }, index) => (
+      <View key={title} role={onPress ? undefined : "cell"} style={widths[index]}>
         <Text variant={index ? "figure" : "body"} align={index ? "right" : "left"}>
           {cell(item)}
         </Text>
@@ -45,8 +52,8 @@ export function Table<Item>({
         align="flex-end"
         style={{ paddingVertical: space.sm }}
       >
-        {columns.map(({ title, width = 1 }, index) => (
-          <View key={title} role={onPress ? undefined : "columnheader"} style={{ flex: width }}>
+        {columns.map(({ title }, index) => (
+          <View key={title} role={onPress ? undefined : "columnheader"} style={widths[index]}>
             <Text variant="label" tone="muted" align={index ? "right" : "left"}>
               {title}
             </Text>

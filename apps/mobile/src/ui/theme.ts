@@ -79,6 +79,9 @@ export const typeScale = {
   },
 } as const;
 
+/** How wide a character of the figures' typeface is, as a share of its size. */
+export const MONO_WIDTH = 0.6;
+
 export type TextVariant = keyof typeof typeScale;
 
 export const SIZES = {

@@ -15,7 +15,13 @@ export function anyEvents(
   const units = fc.nat(3);
   const on = fc.boolean();
   const action = fc.oneof(
-    fc.record({ type: fc.constant("check"), productId, kind: fc.constantFrom(...LINE_KINDS), on }),
+    fc.record({
+      type: fc.constant("check"),
+      productId,
+      kind: fc.constantFrom(...LINE_KINDS),
+      on,
+      units,
+    }),
     fc.record({ type: fc.constant("made"), productId, units: fc.option(units) }),
     fc.record({ type: fc.constant("bake"), productId, bakeId: ownId, units }),
     fc.record({ type: fc.constant("sold_out"), productId, on }),

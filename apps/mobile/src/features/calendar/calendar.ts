@@ -73,7 +73,7 @@ export function useAddHint() {
   );
 }
 
-export function useRemove(entries: "closures" | "hints") {
+export function useRemove(entries: "closures" | "hints" | "notes") {
   return useWrite(
     (id: string, storeId) => json(store[entries][":id"].$delete({ param: { storeId, id } })),
     { done: "Removed" },

@@ -2,11 +2,14 @@ import { closureSchema, plannableDays } from "@daybake/core/calendar";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
+import { useOrders } from "@/features/orders/orders";
 import { useStore } from "@/features/stores/use-store";
 import { ChoiceField, DateField, TextField, TimeField } from "@/ui/form/fields";
 import { FormScreen } from "@/ui/form/form";
 import { useForm } from "@/ui/form/use-form";
+import { formatDay } from "@/ui/format";
 import { Split } from "@/ui/layout";
+import { Notice } from "@/ui/notice";
 import { useAddClosure } from "./calendar";
 import { useDayParam } from "./use-day-param";
 
@@ -28,7 +31,13 @@ export function ClosureForm(): ReactNode {
     closesAt: null,
     reason: "",
   });
-  const kind = useWatch({ control: form.control, name: "kind" });
+  const [kind, date, lastDate] = useWatch({
+    control: form.control,
+    name: ["kind", "date", "lastDate"],
+  });
+  const stranded = useOrders().data?.orders.filter(({ repeats, firstDate }) => {
+    return kind === "full" && !repeats && firstDate >= date && firstDate <= (lastDate ?? date);
+  });
   return (
     <FormScreen
       title={opening ? "Open this day" : "Mark closed / partial"}
@@ -47,6 +56,15 @@ export function ClosureForm(): ReactNode {
         clearable
       />
       {!opening && <ChoiceField form={form} name="kind" label="Kind" options={KINDS} />}
+      {stranded && stranded.length > 0 && (
+        <Notice
+          kind="warn"
+          title="A closed day has no sheet, so nobody will make these orders"
+          message={stranded
+            .map(({ customer, firstDate }) => `${customer}, ${formatDay(firstDate)}`)
+            .join("\n")}
+        />
+      )}
       {kind === "partial" && (
         <Split always>
           <TimeField form={form} name="opensAt" label="Opening time" />

@@ -1,8 +1,11 @@
 import { kitchenNoteSchema } from "@daybake/core/kitchen-events";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
+import { OrderRow } from "@/features/orders/order-row";
+import { useOrders } from "@/features/orders/orders";
 import { useStore } from "@/features/stores/use-store";
 import { IconButton } from "@/ui/button";
+import { confirm } from "@/ui/confirm";
 import { TextField } from "@/ui/form/fields";
 import { Form } from "@/ui/form/form";
 import { useDiscardGuard } from "@/ui/form/use-discard-guard";
@@ -34,6 +37,7 @@ export function DayScreen(): ReactNode {
               {wasAsked && <Row title="Were you closed?" href={`/closed-check/${date}`} />}
               <Record {...day} />
             </Section>
+            {day.orderIds.length > 0 && <DayOrders {...day} />}
             {date >= today && <DayActions day={day} />}
             <Section title="A year earlier" aside={formatDay(day.yearEarlier.date, "full")}>
               <Record {...day.yearEarlier} />
@@ -54,6 +58,20 @@ export function DayScreen(): ReactNode {
   );
 }
 
+function DayOrders({ orderIds, open }: Pick<DayDetail, "orderIds" | "open">): ReactNode {
+  const orders = useOrders().data?.orders.filter(({ id, repeats }) => {
+    return orderIds.includes(id) && (open || !repeats);
+  });
+  if (!orders?.length) return null;
+  return (
+    <Section title="Orders">
+      {orders.map((order) => (
+        <OrderRow key={order.id} order={order} />
+      ))}
+    </Section>
+  );
+}
+
 function HappeningRow({ marker, title, detail, entry, href }: Happening): ReactNode {
   const removal = useRemove(entry?.list ?? "hints");
   const remove = entry && (
@@ -71,11 +89,29 @@ function Record({ salesTotal, notes }: Pick<DayDetail, "salesTotal" | "notes">):
   return (
     <>
       <Row title="Sales" value={formatMoney(salesTotal, useStore().currency)} />
-      {notes.map(({ id, text, author }) => (
-        <Row key={id} title={text} detail={author} />
+      {notes.map((note) => (
+        <NoteRow key={note.id} {...note} />
       ))}
     </>
   );
+}
+
+function NoteRow({ id, text, author }: DayDetail["notes"][number]): ReactNode {
+  const removal = useRemove("notes");
+  async function remove(): Promise<void> {
+    const question = { title: "Remove this note?", message: text, action: "Remove" };
+    if (await confirm({ ...question, destructive: true })) await removal.run(id);
+  }
+  const action = (
+    <IconButton
+      label={`Remove the note by ${author}`}
+      icon={Trash}
+      tone="muted"
+      busy={removal.busy}
+      onPress={remove}
+    />
+  );
+  return <Row title={text} detail={author} action={action} />;
 }
 
 function NoteForm({ date }: { date: string }): ReactNode {

@@ -91,7 +91,7 @@ function TwelveWeeks({ weeks }: Pick<Insights, "weeks">): ReactNode {
     <Section
       title="12 weeks"
       spaced
-      note="~ marks an estimate: there was no closing count, or a cost was assumed."
+      note="~ marks an estimate: there was no closing count, or a cost was assumed. ≥ leaves out leftovers, which are unknown."
     >
       <TrendGraph title="Waste" weeks={weeks} figure="wastePercent" format={formatPercent} />
       <TrendGraph title="Money lost" weeks={weeks} figure="moneyLost" format={useWholeMoney()} />

@@ -4,12 +4,25 @@ import { formatMoney, formatPercent } from "@/ui/format";
 import { Column, Split } from "@/ui/layout";
 import { Row } from "@/ui/row";
 import { Stat } from "@/ui/stat";
-import { Table } from "@/ui/table";
+import { Table, type TableColumn } from "@/ui/table";
 import type { Period } from "./insights";
 
 export function useWholeMoney(): (money: number | null) => string {
   const { currency } = useStore();
   return (money) => formatMoney(money, currency, { whole: true });
+}
+
+function isPartial({
+  leftoverCost,
+  moneyLost,
+}: Pick<Period, "leftoverCost" | "moneyLost">): boolean {
+  return leftoverCost === null && moneyLost !== null;
+}
+
+/** A loss whose leftovers are unknown is a lower bound. */
+export function useLostColumn(): TableColumn<Pick<Period, "leftoverCost" | "moneyLost">> {
+  const money = useWholeMoney();
+  return { title: "Lost", cell: (row) => (isPartial(row) ? "≥" : "") + money(row.moneyLost) };
 }
 
 export function PeriodFigures({ period }: { period: Period }): ReactNode {
@@ -28,7 +41,7 @@ export function PeriodFigures({ period }: { period: Period }): ReactNode {
           large
           label="Left on the table"
           value={money(period.moneyLost)}
-          note="leftovers and missed sales"
+          note={isPartial(period) ? "missed sales alone" : "leftovers and missed sales"}
         />
       </Split>
       <Column gap="none">
@@ -50,6 +63,7 @@ interface PeriodTableProps {
 /** A tilde marks an estimate. */
 export function PeriodTable({ title, periods, nameOf, onPress }: PeriodTableProps): ReactNode {
   const money = useWholeMoney();
+  const lost = useLostColumn();
   return (
     <Table
       label={`Figures by ${title.toLowerCase()}`}
@@ -64,7 +78,7 @@ export function PeriodTable({ title, periods, nameOf, onPress }: PeriodTableProp
           cell: ({ estimated, wastePercent }) =>
             (estimated ? "~" : "") + formatPercent(wastePercent),
         },
-        { title: "Lost", cell: ({ moneyLost }) => money(moneyLost) },
+        lost,
       ]}
     />
   );

@@ -30,10 +30,21 @@ export function BakeDialog({ day, line, onClose }: BakeDialogProps): ReactNode {
     onClose();
   }
 
+  const check = {
+    type: "check",
+    productId,
+    kind: "walk_in",
+    on: true,
+    units: line.quantity,
+  } as const;
+  const isChecked = record.checkedAt.walk_in !== null;
+
   function saveMade(): void {
-    const check = { type: "check", productId, kind: "walk_in", on: true } as const;
-    const checking = record.checkedAt.walk_in === null ? [check] : [];
-    finish({ type: "made", productId, units: made }, ...checking);
+    finish({ type: "made", productId, units: made }, ...(isChecked ? [] : [check]));
+  }
+
+  function backToSheet(): void {
+    finish({ type: "made", productId, units: null }, ...(isChecked ? [check] : []));
   }
 
   return (
@@ -45,12 +56,8 @@ export function BakeDialog({ day, line, onClose }: BakeDialogProps): ReactNode {
             <Button label={`Made ${made}`} onPress={saveMade} />
           </View>
         </Inline>
-        {record.made !== null && (
-          <Button
-            label="Back to the sheet's quantity"
-            variant="quiet"
-            onPress={() => finish({ type: "made", productId, units: null })}
-          />
+        {record.made !== null && record.made !== line.quantity && (
+          <Button label="Back to the sheet's quantity" variant="quiet" onPress={backToSheet} />
         )}
       </Section>
       <Section title="Second bake" spaced>

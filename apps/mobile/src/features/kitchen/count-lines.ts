@@ -36,7 +36,10 @@ export function countLines(day: WorkDay, products: Product[]): CountLine[] {
   });
 }
 
-const ENTERED_KEY = "daybake.kitchen-count";
+/** The units that were there, where a count says that more than that are left. */
+export function exceeded({ made, carriedIn }: Shelf, { discarded, kept }: Count): number | null {
+  return discarded + kept > made + carriedIn ? made + carriedIn : null;
+}
 
 /** By product id. */
 type Entered = Record<string, Count>;
@@ -44,16 +47,18 @@ type Entered = Record<string, Count>;
 /** What has been entered and not saved yet. It outlasts leaving the screen, and a reload. */
 export function useEnteredCounts(date: Day): [Entered, (entered: Entered) => void] {
   const [entered, setEntered] = useState<Entered>({});
+  const key = `daybake.kitchen-count.${date}`;
   useEffect(() => {
-    void AsyncStorage.getItem(ENTERED_KEY).then((text) => {
-      const stored: { date: Day; entered: Entered } | null = JSON.parse(text ?? "null");
-      if (stored?.date === date) setEntered(stored.entered);
-    });
-  }, [date]);
+    void AsyncStorage.getItem(key).then((text) => text && setEntered(JSON.parse(text)));
+  }, [key]);
 
   function change(next: Entered): void {
     setEntered(next);
-    AsyncStorage.setItem(ENTERED_KEY, JSON.stringify({ date, entered: next })).catch(() => {});
+    const isEmpty = Object.keys(next).length === 0;
+    (isEmpty
+      ? AsyncStorage.removeItem(key)
+      : AsyncStorage.setItem(key, JSON.stringify(next))
+    ).catch(() => {});
   }
   return [entered, change];
 }

@@ -7,7 +7,7 @@ import { Rule } from "@/ui/rule";
 import { Stepper } from "@/ui/stepper";
 import { Text } from "@/ui/text";
 import { space } from "@/ui/theme";
-import type { CountLine } from "./count-lines";
+import { type CountLine, exceeded } from "./count-lines";
 import { useIsNarrow } from "./section-list";
 
 const STEPPER_WIDTH = 240;
@@ -31,7 +31,7 @@ interface CountRowProps {
 export function CountRow({ line, count, onChange }: CountRowProps): ReactNode {
   const narrow = useIsNarrow();
   const Box = narrow ? Column : Inline;
-  const there = line.shelf.made + line.shelf.carriedIn;
+  const there = exceeded(line.shelf, count);
 
   const part = (name: keyof Count, label: string): ReactNode => (
     // The key keeps half-typed digits from following a recycled row.
@@ -56,7 +56,7 @@ export function CountRow({ line, count, onChange }: CountRowProps): ReactNode {
           <Text variant="caption" tone="muted">
             {storyOf(line.shelf)}
           </Text>
-          {count.discarded + count.kept > there && (
+          {there !== null && (
             <Text variant="caption" tone="warn">
               {`That is more than the ${there} there were.`}
             </Text>

@@ -1,7 +1,8 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import type { ReactNode } from "react";
 import { Button } from "@/ui/button";
+import { confirm } from "@/ui/confirm";
 import { formatDay } from "@/ui/format";
 import { goBack } from "@/ui/go-back";
 import { Column, Inline } from "@/ui/layout";
@@ -9,11 +10,11 @@ import { Notice } from "@/ui/notice";
 import { Screen } from "@/ui/screen";
 import { Empty } from "@/ui/states";
 import { toast } from "@/ui/toast";
-import { type CountLine, countLines, useEnteredCounts } from "./count-lines";
+import { type CountLine, countLines, exceeded, useEnteredCounts } from "./count-lines";
 import { CountRow } from "./count-row";
 import { SectionList, useIsNarrow } from "./section-list";
 import { SyncStatus } from "./sync-status";
-import { useKitchen, useWorkDay, type WorkDay } from "./use-kitchen";
+import { useKitchen, useLastWorkDay, useWorkDay, type WorkDay } from "./use-kitchen";
 
 /** Its address names the day, so a count stays with its day when the tablet moves to the next. */
 export function CountScreen(): ReactNode {
@@ -40,7 +41,20 @@ function DayCount({ day }: { day: WorkDay }): ReactNode {
   const Bar = useIsNarrow() ? Column : Inline;
   const lines = countLines(day, view.products);
 
-  function save(): void {
+  const last = useLastWorkDay();
+  const earlier = last && last.date < day.date && last.lines.length > 0 ? last.date : undefined;
+
+  async function save(): Promise<void> {
+    const doubted = lines.filter(
+      ({ id, shelf }) => entered[id] && exceeded(shelf, entered[id]) !== null,
+    );
+    const question = {
+      title: "More left than was made?",
+      message: `Check the count of ${doubted.map(({ name }) => name).join(", ")}.`,
+      action: "Save as it is",
+      cancel: "Check",
+    };
+    if (doubted.length > 0 && !(await confirm(question))) return;
     day.record(
       ...lines.flatMap(({ id: productId, count, saved }) => {
         const typed = entered[productId];
@@ -74,6 +88,15 @@ function DayCount({ day }: { day: WorkDay }): ReactNode {
         items={lines}
         keyOf={(line) => line.id}
         header={lines.length > 0 && <Notice message={guidance(day, lines)} />}
+        footer={
+          earlier && (
+            <Button
+              label={`Open ${formatDay(earlier, "weekday")}'s count`}
+              variant="quiet"
+              onPress={() => router.setParams({ date: earlier })}
+            />
+          )
+        }
         empty={
           <Empty
             icon={ClipboardCheck}

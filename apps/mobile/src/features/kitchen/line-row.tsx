@@ -1,9 +1,9 @@
-import type { ProductRecord } from "@daybake/core/kitchen-day";
 import Ban from "lucide-react-native/icons/ban";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/ui/button";
+import { joined } from "@/ui/format";
 import { Icon } from "@/ui/icon";
 import { Inline } from "@/ui/layout";
 import { Rule } from "@/ui/rule";
@@ -22,13 +22,17 @@ export function isChecked(day: WorkDay, line: Line): boolean {
   return day.recordOf(line.productId).checkedAt[line.kind] !== null;
 }
 
-function remarkOn(record: ProductRecord, carriedIn: number | undefined): string {
-  const parts = [
-    carriedIn ? `${carriedIn} kept from before` : "",
-    record.made === null ? "" : `Made ${record.made}`,
-    record.extraMade > 0 ? `${record.extraMade} more baked` : "",
-  ];
-  return parts.filter(Boolean).join(" · ");
+function remarkOn(day: WorkDay, { productId, quantity, changed }: Line): string {
+  const { made, extraMade } = day.recordOf(productId);
+  const { carriedIn, expired } = day.stock[productId] ?? {};
+  const short = changed && made !== null ? quantity - made - extraMade : 0;
+  return joined(
+    Boolean(expired) && `Throw away ${expired} kept too long`,
+    Boolean(carriedIn) && `${carriedIn} kept from before`,
+    made !== null && made !== quantity && `Made ${made}`,
+    extraMade > 0 && `${extraMade} more baked`,
+    short > 0 && `${short} still to bake`,
+  );
 }
 
 interface LineRowProps {
@@ -44,7 +48,7 @@ export function LineRow({ day, line, onEdit }: LineRowProps): ReactNode {
   const { target } = useSize();
   const checked = isChecked(day, line);
   const walkIn = kind === "walk_in";
-  const remark = walkIn ? remarkOn(day.recordOf(productId), day.stock[productId]?.carriedIn) : "";
+  const remark = walkIn ? remarkOn(day, line) : "";
   const amount = `${batchesOf(line, product)} ${line.quantity} ${line.unit}`.trim();
   const spoken = [nameOfLine(line), amount, line.changed ? "changed" : "", remark];
   const gap = narrow ? 0 : space.md;
@@ -57,7 +61,9 @@ export function LineRow({ day, line, onEdit }: LineRowProps): ReactNode {
           role="checkbox"
           aria-checked={checked}
           aria-label={spoken.filter(Boolean).join(", ")}
-          onPress={() => day.record({ type: "check", productId, kind, on: !checked })}
+          onPress={() =>
+            day.record({ type: "check", productId, kind, on: !checked, units: line.quantity })
+          }
           style={{ flex: 1, userSelect: "none" }}
         >
           <Inline gap={narrow ? "md" : "lg"}>

@@ -24,6 +24,7 @@ interface SectionListProps<Item> {
   /** Beside a section's name. */
   aside?: (items: Item[]) => string;
   header?: ReactNode;
+  footer?: ReactNode;
   empty?: ReactNode;
 }
 
@@ -32,16 +33,15 @@ type Entry<Item> = { item: Item } | { title: string; items: Item[] };
 export function SectionList<Item extends { section: string }>(
   props: SectionListProps<Item>,
 ): ReactNode {
-  const { items, keyOf, renderItem, aside, header, empty } = props;
+  const { items, keyOf, renderItem, aside, ...parts } = props;
   const entries = [...bySection(items)].flatMap(([title, ofSection]): Entry<Item>[] => [
     { title, items: ofSection },
     ...ofSection.map((item) => ({ item })),
   ]);
   return (
     <List
+      {...parts}
       data={entries}
-      header={header}
-      empty={empty}
       keyExtractor={(entry) => ("item" in entry ? keyOf(entry.item) : `section ${entry.title}`)}
       getItemType={(entry) => ("item" in entry ? "item" : "section")}
       renderItem={({ item: entry, index }) =>

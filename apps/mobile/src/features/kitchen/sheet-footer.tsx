@@ -3,6 +3,7 @@ import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Sunrise from "lucide-react-native/icons/sunrise";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Button, IconButton } from "@/ui/button";
 import { Column, Inline } from "@/ui/layout";
 import { notesOf } from "./notes";
@@ -19,18 +20,20 @@ export function SheetFooter({ day }: { day: WorkDay }): ReactNode {
   return (
     <Bar gap="sm" justify="space-between">
       <SyncStatus queue={queue} />
-      <Inline gap="md" justify="space-between">
+      <Inline gap={narrow ? "xs" : "md"} justify="space-between">
         <Side
           label={notes > 0 ? `Notes (${notes})` : "Notes"}
           icon={NotebookPen}
           onPress={() => router.push("/kitchen/note")}
         />
         <Side label="Tomorrow" icon={Sunrise} onPress={() => router.push("/kitchen/tomorrow")} />
-        <Button
-          label="Closing count"
-          icon={narrow ? undefined : ClipboardCheck}
-          onPress={() => router.push(`/kitchen/count?date=${day.date}`)}
-        />
+        <View style={{ flexShrink: 1 }}>
+          <Button
+            label="Closing count"
+            icon={narrow ? undefined : ClipboardCheck}
+            onPress={() => router.push(`/kitchen/count?date=${day.date}`)}
+          />
+        </View>
       </Inline>
     </Bar>
   );

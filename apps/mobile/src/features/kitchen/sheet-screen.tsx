@@ -1,4 +1,4 @@
-import { addDays } from "@daybake/core/days";
+import { progressOf } from "@daybake/core/sheets";
 import { router, useIsFocused } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";
 import DoorClosed from "lucide-react-native/icons/door-closed";
@@ -22,7 +22,7 @@ import { SectionRail } from "./section-rail";
 import { SheetFooter } from "./sheet-footer";
 import { RefusedChanges } from "./sync-status";
 import { TabletDialog } from "./tablet-dialog";
-import { useKitchen, useWorkDay, type WorkDay } from "./use-kitchen";
+import { useKitchen, useLastWorkDay, useWorkDay, type WorkDay } from "./use-kitchen";
 
 export function SheetScreen(): ReactNode {
   const { today } = useKitchen();
@@ -38,11 +38,11 @@ export function SheetScreen(): ReactNode {
 
 /** A crew that counts is offered the count that it missed, as after a very late close. */
 function useMissedCount(day: WorkDay): WorkDay | undefined {
-  const yesterday = useWorkDay(addDays(day.date, -1));
+  const last = useLastWorkDay();
   const begun = day.lines.some((line) => isChecked(day, line));
-  const worked = yesterday?.lines.some((line) => isChecked(yesterday, line));
-  const counted = yesterday?.lines.some((line) => yesterday.recordOf(line.productId).count);
-  return worked && !counted && !begun ? yesterday : undefined;
+  const worked = last?.lines.some((line) => isChecked(last, line));
+  const counted = last?.lines.some((line) => last.recordOf(line.productId).count);
+  return worked && !counted && !begun ? last : undefined;
 }
 
 function DaySheet({ day }: { day: WorkDay }): ReactNode {
@@ -57,10 +57,13 @@ function DaySheet({ day }: { day: WorkDay }): ReactNode {
   const sections = bySection(day.lines);
   const railed = useIsLaptop() && sections.size > 1;
   const section = railed && chosen !== null && sections.has(chosen) ? chosen : null;
-  const progressOf = (lines: Line[]): string => {
-    return `${lines.filter((line) => isChecked(day, line)).length}/${lines.length}`;
+  const doneOf = (lines: Line[]): string => {
+    const { done, total } = progressOf(
+      lines.map((line) => ({ ...line, checked: isChecked(day, line) })),
+    );
+    return `${done}/${total}`;
   };
-  const progress = day.lines.length > 0 ? `${progressOf(day.lines)} done` : "";
+  const progress = day.lines.length > 0 ? `${doneOf(day.lines)} done` : "";
   const isDraft = day.status === "draft" && day.lines.length > 0;
 
   const notices = (refused || isDraft) && (
@@ -112,10 +115,10 @@ function DaySheet({ day }: { day: WorkDay }): ReactNode {
             chosen={section}
             onChoose={setChosen}
             choices={[
-              { section: null, progress: progressOf(day.lines) },
+              { section: null, progress: doneOf(day.lines) },
               ...[...sections].map(([name, lines]) => ({
                 section: name,
-                progress: progressOf(lines),
+                progress: doneOf(lines),
               })),
             ]}
           />
@@ -125,7 +128,7 @@ function DaySheet({ day }: { day: WorkDay }): ReactNode {
             key={section}
             items={day.lines.filter((line) => section === null || line.section === section)}
             keyOf={keyOfLine}
-            aside={progressOf}
+            aside={doneOf}
             header={notices}
             empty={<NoSheet closed={day.status === "closed"} />}
             renderItem={(line) => <LineRow day={day} line={line} onEdit={() => setEditing(line)} />}

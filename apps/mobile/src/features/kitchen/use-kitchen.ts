@@ -50,8 +50,16 @@ function eventsOf(view: KitchenView, day: DayView, entries: Entry[]): KitchenEve
   return [...day.events, ...own];
 }
 
+/** The last day before today on which the store was open, if the tablet knows it. */
+export function useLastWorkDay(): WorkDay | undefined {
+  const { view, today } = useKitchen();
+  return useWorkDay(
+    view.days.findLast(({ date, status }) => date < today && status !== "closed")?.date,
+  );
+}
+
 /** Nothing for a day that the tablet has not been told about. */
-export function useWorkDay(date: Day): WorkDay | undefined {
+export function useWorkDay(date: Day | undefined): WorkDay | undefined {
   const { view, queue } = useKitchen();
   const entries = useSignal(queue.entries);
   return useMemo(() => {
@@ -64,7 +72,7 @@ export function useWorkDay(date: Day): WorkDay | undefined {
       noteChanges: notes,
       record(...actions) {
         const { at, turn } = nextStamp(eventsOf(view, day, queue.entries.get()), serverNow(view));
-        queue.add(actions.map((action) => ({ ...action, id: newId(), date, at, turn })));
+        queue.add(actions.map((action) => ({ ...action, id: newId(), date: day.date, at, turn })));
       },
       timeOf: (at) => timeFromMinutes(MINUTES_PER_DAY * 1.5 + (at - day.noonAt) / 60_000),
     };

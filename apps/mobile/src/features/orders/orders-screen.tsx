@@ -1,18 +1,15 @@
 import { router } from "expo-router";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Plus from "lucide-react-native/icons/plus";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useStore } from "@/features/stores/use-store";
-import { Button, IconButton } from "@/ui/button";
-import { confirm } from "@/ui/confirm";
-import { formatDay, formatNumber, formatWeekdays, joined } from "@/ui/format";
+import { Button } from "@/ui/button";
 import { GroupedList } from "@/ui/grouped-list";
 import { QueryView } from "@/ui/query-view";
-import { Row } from "@/ui/row";
 import { Screen } from "@/ui/screen";
 import { Empty } from "@/ui/states";
-import { type Order, useOrders, useRemoveOrder } from "./orders";
+import { OrderRow } from "./order-row";
+import { type Order, useOrders } from "./orders";
 
 export function OrdersScreen(): ReactNode {
   const { name, today } = useStore();
@@ -64,50 +61,5 @@ export function OrdersScreen(): ReactNode {
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-function OrderRow({ order }: { order: Order }): ReactNode {
-  const { id, customer, repeats, running, firstDate, lastDate, weekdays, lines, note } = order;
-  const removal = useRemoveOrder(order);
-  const action = running ? "End" : "Remove";
-  const when = repeats
-    ? joined(
-        formatWeekdays(weekdays),
-        !running && `from ${formatDay(firstDate, "short")}`,
-        lastDate && `until ${formatDay(lastDate, "short")}`,
-      )
-    : formatDay(firstDate);
-  const what = lines.map(({ quantity, name }) => `${formatNumber(quantity)} ${name}`).join(", ");
-
-  async function remove(): Promise<void> {
-    const message = running
-      ? "Its last day is yesterday. Past days stay as they were."
-      : "It comes off every sheet that is not ready yet.";
-    if (
-      await confirm({
-        title: `${action} the order of ${customer}?`,
-        message,
-        action,
-        destructive: true,
-      })
-    )
-      await removal.run();
-  }
-
-  return (
-    <Row
-      title={customer}
-      detail={[when, what, note].filter(Boolean).join("\n")}
-      onPress={() => router.push(`/orders/${id}`)}
-      action={
-        <IconButton
-          label={`${action} the order of ${customer}`}
-          icon={Trash}
-          tone="muted"
-          onPress={remove}
-        />
-      }
-    />
   );
 }

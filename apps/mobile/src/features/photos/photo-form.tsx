@@ -6,6 +6,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
 import { type ReactNode, useEffect, useState } from "react";
+import { PlusGate } from "@/features/stores/plus-gate";
 import { choosePhoto, interruptedPhoto, mayUseCamera, takePhoto } from "@/platform/camera";
 import { Button } from "@/ui/button";
 import { ChoiceField, TextField } from "@/ui/form/fields";
@@ -20,6 +21,14 @@ const CAMERA_DENIED =
   "Daybake may not use the camera. Allow it in Settings, or choose a photo from your library.";
 
 export function PhotoForm(): ReactNode {
+  return (
+    <PlusGate title="Photos">
+      <NewPhoto />
+    </PlusGate>
+  );
+}
+
+function NewPhoto(): ReactNode {
   const { type, caption = "" } = useLocalSearchParams<Partial<PhotoDetails>>();
   const form = useForm(photoDetailsSchema, {
     type: type === "uniform" ? type : "display",

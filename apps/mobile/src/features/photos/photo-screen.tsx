@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { PlusGate } from "@/features/stores/plus-gate";
 import { Button } from "@/ui/button";
 import { confirm } from "@/ui/confirm";
 import { formatDay } from "@/ui/format";
@@ -11,6 +12,14 @@ import { useDeletePhoto, usePhoto } from "./photos";
 import { StoredImage } from "./stored-image";
 
 export function PhotoScreen(): ReactNode {
+  return (
+    <PlusGate title="Photos">
+      <OnePhoto />
+    </PlusGate>
+  );
+}
+
+function OnePhoto(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePhoto(id);
   const deletion = useDeletePhoto();

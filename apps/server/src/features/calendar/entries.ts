@@ -59,7 +59,7 @@ export function addHint(outer: Services, author: Author, hint: NewHint): Promise
 
 export function removeEntry(
   outer: Services,
-  table: "closures" | "demandHints",
+  table: "closures" | "demandHints" | "dayNotes",
   storeId: string,
   id: string,
 ): Promise<void> {
@@ -70,6 +70,6 @@ export function removeEntry(
       .where("id", "=", id)
       .returning("date")
       .executeTakeFirstOrThrow(notFound("Entry"));
-    await storeChanged(services, storeId, date);
+    if (table !== "dayNotes") await storeChanged(services, storeId, date);
   });
 }

@@ -2,6 +2,7 @@ import { addDays, type Day, type DayRange, eachDay } from "@daybake/core/days";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import type { Services } from "../../platform/services.ts";
 import { eventDays } from "../events/event-days.ts";
+import { ordersDue } from "../sheets/planning/orders.ts";
 import { openDays } from "../stores/open-days.ts";
 import { publicHolidays } from "./holidays.ts";
 
@@ -91,8 +92,10 @@ export async function readDay(services: Services, store: Store, date: Day) {
     [...(await publicHolidays(store, around))].find(
       ([then, name]) => name === day.holiday && then >= around.from && then <= around.to,
     ) ?? [];
+  const due = await ordersDue(services, store.id, { from: date, to: date });
   return {
     ...day,
+    orderIds: [...new Set(due.map(({ orderId }) => orderId))],
     ...(await record(services, store.id, date)),
     yearEarlier: await record(services, store.id, yearEarlier),
     sameHoliday:

@@ -48,6 +48,10 @@ export const calendarRoutes = router()
       .execute();
     return c.json({});
   })
+  .delete("/stores/:storeId/notes/:id", member, entry, async (c) => {
+    await removeEntry(c.var.services, "dayNotes", c.var.store.id, c.req.valid("param").id);
+    return c.json({});
+  })
   .post("/stores/:storeId/closures", member, datedBody(closureSchema), async (c) => {
     await addClosure(
       c.var.services,

@@ -1,9 +1,11 @@
-import { addDays, type Day, type DayRange } from "@daybake/core/days";
+import { addDays, type Day, type DayRange, eachDay } from "@daybake/core/days";
 import { followStock, type Opening, stockMemory, unitsMade } from "@daybake/core/stock";
 import { sql } from "kysely";
 import type { Services } from "../../platform/services.ts";
 
 const NOTHING_KEPT = { made: 0, kept: 0 };
+/** Stock that expires in a longer closure than this is not counted as waste. */
+const CLOSED_DAYS_SEEN = 7;
 
 /** Days with sales or a ready sheet, unless the store was closed after all. */
 async function tradingDays({ db }: Services, storeId: string, range: DayRange): Promise<Set<Day>> {
@@ -65,21 +67,30 @@ export async function carriedStock(
     .select((eb) => eb.fn.max<number | null>("shelfLifeDays").as("longestLife"))
     .where("storeId", "=", storeId)
     .executeTakeFirstOrThrow();
-  const from = addDays(range.from, -stockMemory(longestLife ?? 1));
+  const from = addDays(range.from, -stockMemory(longestLife ?? 1) - CLOSED_DAYS_SEEN);
   const counts = await countsIn(services, storeId, { from, to: range.to });
   const stock = new Map<string, Map<Day, Opening>>();
   if (counts.length === 0) return stock;
 
   const first = counts.reduce((day, count) => (count.date < day ? count.date : day), range.to);
   const counted = { from: first, to: range.to };
+  const days = eachDay(counted);
   const traded = (await tradingDays(services, storeId, counted)).union(new Set(willOpen));
   for (const [productId, rows] of Map.groupBy(counts, (count) => count.productId)) {
     const closings = new Map(
       rows.map((row) => [row.date, { made: unitsMade(row.onSheet, row), kept: row.kept ?? 0 }]),
     );
-    const openings = followStock(counted, rows[0]?.shelfLifeDays ?? 1, (day) => {
-      return closings.get(day) ?? (traded.has(day) ? NOTHING_KEPT : undefined);
-    });
+    const closingOn = (day: Day) =>
+      closings.get(day) ?? (traded.has(day) ? NOTHING_KEPT : undefined);
+    const openings = followStock(counted, rows[0]?.shelfLifeDays ?? 1, closingOn);
+    // What expires behind closed doors is found on the next day of trade.
+    for (const day of days) {
+      const opening = openings.get(day);
+      if (!opening?.expired || closingOn(day) || day === range.to) continue;
+      const next = openings.get(addDays(day, 1)) ?? { carriedIn: 0, onLastDay: 0, expired: 0 };
+      openings.set(addDays(day, 1), { ...next, expired: next.expired + opening.expired });
+      opening.expired = 0;
+    }
     stock.set(productId, new Map([...openings].filter(([day]) => day >= range.from)));
   }
   return stock;

@@ -58,7 +58,7 @@ test("the count is given kept stock and walk-in sales, without orders that were 
   const count = { type: "count", date: "2027-03-09", productId: loaf.id, discarded: 0, kept: 5 };
   await request("POST", "/kitchen/events", token, { events: [kitchenEvent(daybake, count)] });
   expect((await read()).days[1].stock).toEqual({
-    [loaf.id]: { carriedIn: 5, onLastDay: 5, sold: null },
+    [loaf.id]: { carriedIn: 5, onLastDay: 5, expired: 0, sold: null },
   });
 
   await putSales(daybake, loaf, { date: TODAY, quantity: 20, lastSaleMinute: 17 * 60 });
@@ -85,4 +85,28 @@ test("the count is given kept stock and walk-in sales, without orders that were 
     salesUntil: "17:00",
     stock: { [loaf.id]: { sold: 28 } },
   });
+});
+
+test("after two closed days, the last count can be opened and expired stock is named", async () => {
+  const { daybake, db, request, storeId, loaf, token, read } = await setupKitchen();
+  const closed = ["2027-03-08", "2027-03-09"].map((date) => ({ storeId, date, kind: "full" }));
+  await db.insertInto("closures").values(closed).execute();
+  await putSheet(daybake, { storeId, date: TODAY }, [loaf]);
+  const count = { type: "count", productId: loaf.id, discarded: 0 };
+  const counts = [
+    { ...count, date: "2027-03-07", kept: 5 },
+    { ...count, kept: 0 },
+  ];
+  const events = counts.map((each) => kitchenEvent(daybake, each));
+  await request("POST", "/kitchen/events", token, { events });
+  expect((await read()).days).toMatchObject([
+    { date: "2027-03-07", events: [{ kept: 5 }] },
+    { date: TODAY, stock: { [loaf.id]: { carriedIn: 0, expired: 5 } } },
+    { date: "2027-03-11" },
+  ]);
+  await daybake.runJobs();
+  const wasted = db.selectFrom("productDays").select(["discarded", "wasteValue"]);
+  expect(await wasted.where("date", "=", TODAY).execute()).toEqual([
+    { discarded: 5, wasteValue: 1000 },
+  ]);
 });

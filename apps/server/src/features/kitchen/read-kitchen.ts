@@ -13,6 +13,8 @@ import { restoreChecks } from "./record-events.ts";
 import { noteSeen } from "./tablets.ts";
 import { tillSales } from "./till-sales.ts";
 
+const LONGEST_BREAK_DAYS = 7;
+
 function instantAt(store: Store, day: Day, time: Time): number {
   return instantOf({ day, time }, store.timezone).getTime();
 }
@@ -24,17 +26,22 @@ function endOf(store: Store, date: Day, open: OpenDay[]): number {
   return instantAt(store, addDays(date, 1), time);
 }
 
-/** Yesterday, today and tomorrow as the kitchen has them: after midnight, today may still run. */
+/**
+ * The last day of trade, today and tomorrow as the kitchen has them: after midnight, today may still
+ * run. The first is there so that its count can be made up for, or corrected.
+ */
 async function daysAround(services: Services, store: Store) {
   const date = todayAt(store, services.clock);
-  const near = eachDay({ from: addDays(date, -2), to: addDays(date, 1) });
+  const near = eachDay({ from: addDays(date, -LONGEST_BREAK_DAYS), to: addDays(date, 1) });
   const open = await openDays(
     services,
     near.map((day) => ({ storeId: store.id, date: day })),
   );
   const before = addDays(date, -1);
   const today = services.clock.now().getTime() < endOf(store, before, open) ? before : date;
-  return { open, range: { from: addDays(today, -1), to: addDays(today, 1) } };
+  const from = near.findLast((day) => day < today && open.some((each) => each.date === day));
+  const range = { from: from ?? addDays(today, -1), to: addDays(today, 1) };
+  return { open, range, dates: [range.from, today, range.to] };
 }
 
 function readLines({ db }: Services, storeId: string, { from, to }: DayRange) {
@@ -64,7 +71,7 @@ export async function readKitchen(services: Services, store: Store, tabletId: st
   // Taken first: whatever was saved before this instant is in the answer.
   const now = clock.now().getTime();
   const tabletName = await noteSeen(services, tabletId);
-  const { open, range } = await daysAround(services, store);
+  const { open, range, dates } = await daysAround(services, store);
   const lines = await readLines(services, store.id, range);
   const carried = await carriedStock(services, store.id, range);
   const sales = await tillSales(services, store.id, range);
@@ -104,8 +111,8 @@ export async function readKitchen(services: Services, store: Store, tabletId: st
     const sold = new Map(onDate(sales).map((row) => [row.productId, row.sold]));
     const lastSale = onDate(sales)[0]?.lastSaleMinute ?? null;
     const stock = products.map(({ id }) => {
-      const { carriedIn = 0, onLastDay = 0 } = carried.get(id)?.get(date) ?? {};
-      return [id, { carriedIn, onLastDay, sold: sold.get(id) ?? null }] as const;
+      const { carriedIn = 0, onLastDay = 0, expired = 0 } = carried.get(id)?.get(date) ?? {};
+      return [id, { carriedIn, onLastDay, expired, sold: sold.get(id) ?? null }] as const;
     });
     const status = sheet[0]?.status === "ready" ? "ready" : "draft";
     return {
@@ -118,7 +125,9 @@ export async function readKitchen(services: Services, store: Store, tabletId: st
         .map(({ productId, kind, section, name, unit, quantity, changedAt }) => {
           return { productId, kind, section, name, unit, quantity, changed: changedAt !== null };
         }),
-      stock: Object.fromEntries(stock.filter(([, each]) => each.carriedIn || each.sold !== null)),
+      stock: Object.fromEntries(
+        stock.filter(([, each]) => each.carriedIn || each.expired || each.sold !== null),
+      ),
       salesUntil: lastSale === null ? null : timeFromMinutes(lastSale),
       // Notes come from their own table, where a user may have deleted one.
       events: standing.filter((event) => event.type !== "note"),
@@ -128,6 +137,6 @@ export async function readKitchen(services: Services, store: Store, tabletId: st
     } as const;
   }
 
-  const days = await Promise.all(eachDay(range).map(readDay));
+  const days = await Promise.all(dates.map(readDay));
   return { now, storeName: store.name, tabletName, products, days };
 }

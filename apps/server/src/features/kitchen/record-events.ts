@@ -82,6 +82,21 @@ async function writeStock({ db }: Services, storeId: string, days: Days): Promis
       discarded = excluded.discarded, kept = excluded.kept`.execute(db);
 }
 
+/** Nearly every check-off only confirms the sheet, and then nothing need be planned again. */
+async function firstDayOffSheet({ db }: Services, storeId: string, days: Days) {
+  const rows = recordsOf(days).map(({ date, product, made }) => ({ date, product, made }));
+  const { rows: found } = await sql<{ date: Day | null }>`
+    select min(date) as date
+    from jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb)
+      as checks (date date, product uuid, made int)
+    where not exists (
+      select from sheets join sheet_items on sheet_id = sheets.id
+      where store_id = ${storeId} and date = checks.date and product_id = product
+        and kind = 'walk_in' and changed_at is null and quantity = coalesce(made, quantity)
+    )`.execute(db);
+  return found[0]?.date;
+}
+
 async function writeNotes(
   { db }: Services,
   storeId: string,
@@ -125,6 +140,13 @@ export function recordEvents(
     const fold = (some: KitchenEvent[]): Promise<Days> => foldSubjects(services, storeId, some);
 
     if (check) await writeChecks(services, storeId, await fold(check));
+    const baked = check?.filter((event) => event.type === "check" && event.kind === "walk_in");
+    if (baked?.length) {
+      const days = await fold(baked);
+      await writeStock(services, storeId, days);
+      const since = await firstDayOffSheet(services, storeId, days);
+      if (since) await storeChanged(services, storeId, since);
+    }
     if (note) await writeNotes(services, storeId, await fold(note), author);
     if (stock) {
       const days = await fold(stock);

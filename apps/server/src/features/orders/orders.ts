@@ -17,7 +17,8 @@ function isRunning({ firstDate, lastDate }: Span, today: Day): boolean {
   return firstDate < today && (lastDate ?? today) >= today;
 }
 
-export async function listOrders({ db, clock }: Services, store: Store) {
+export async function listOrders(services: Services, store: Store) {
+  const { db, clock } = services;
   const today = todayAt(store, clock);
   const listed = db
     .selectFrom("orders")
@@ -32,9 +33,20 @@ export async function listOrders({ db, clock }: Services, store: Store) {
     .orderBy("position")
     .execute();
   const linesOf = Map.groupBy(lines, (line) => line.orderId);
+  const coming = orders.filter(
+    ({ firstDate, lastDate }) => firstDate === lastDate && firstDate >= today,
+  );
+  const open = await openDays(
+    services,
+    coming.map(({ storeId, firstDate }) => ({ storeId, date: firstDate })),
+  );
+  const stranded = new Set(coming.map((order) => order.firstDate));
+  for (const { date } of open) stranded.delete(date);
   return orders.map((order) => ({
     ...order,
     repeats: order.lastDate !== order.firstDate,
+    /** A pre-order whose day has since been closed. */
+    isStranded: order.lastDate === order.firstDate && stranded.has(order.firstDate),
     running: isRunning(order, today),
     lines: linesOf.get(order.id) ?? [],
   }));

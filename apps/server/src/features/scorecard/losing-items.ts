@@ -1,13 +1,16 @@
 import type { Money } from "@daybake/core/money";
-import { STANCE_NAMES } from "@daybake/core/stances";
+import { type Stance, STANCE_NAMES, STANCES } from "@daybake/core/stances";
 import { sql } from "kysely";
 import type { Product } from "../../platform/database/tables/menu.ts";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import type { Services } from "../../platform/services.ts";
-import type { LookBack } from "./look-back.ts";
+import type { LookBack, ReplayedItem } from "./look-back.ts";
+import { outcomesOf, valueOf } from "./outcome.ts";
 
 /** Straying from the sheet is the cause where it comes to this share of what an item sells. */
 const STRAYING_SHARE = 0.05;
+/** Another setting is advised only where the replay loses this much less with it. */
+const WORTHWHILE_PERCENT = 5;
 
 interface Losses {
   productId: string;
@@ -24,10 +27,19 @@ interface Case extends Losses {
   product: Product;
   /** Units made beyond Daybake's plan, or short of it. */
   strayed: number;
+  otherSetting: string | undefined;
 }
 
-function adviceOnLeftovers(store: Store, { product, sold, days, strayed }: Case): string {
-  const { minimum, batchSize, cost, stance } = product;
+function adviceOnSetting(store: Store, { product, quantity, demand }: ReplayedItem) {
+  const lost = (stance: Stance) => valueOf(outcomesOf(product, quantity[stance], demand)).moneyLost;
+  const best = STANCES.reduce((a, b) => (lost(b) < lost(a) ? b : a));
+  const percent = Math.round(100 * (1 - lost(best) / lost(product.stance ?? store.stance)));
+  if (!(percent >= WORTHWHILE_PERCENT)) return undefined;
+  return `Set to “${STANCE_NAMES[best]}”, it would have lost ${percent}% less.`;
+}
+
+function adviceOnLeftovers({ product, sold, days, strayed, otherSetting }: Case): string {
+  const { minimum, batchSize, cost } = product;
   const usually = Math.round(sold / days);
   if (strayed > STRAYING_SHARE * sold) return "More is made than Daybake plans. Keep to the sheet.";
   if (minimum > usually) return `It sells about ${usually} a day. Lower its minimum of ${minimum}.`;
@@ -35,21 +47,17 @@ function adviceOnLeftovers(store: Store, { product, sold, days, strayed }: Case)
     return `It sells about ${usually} a day in batches of ${batchSize}. Try a smaller batch.`;
   }
   if (cost === null) return "Enter its cost, so that Daybake can weigh its leftovers.";
-  return (stance ?? store.stance) === "less-waste"
-    ? "Its sales swing widely. Make it on its best weekdays only."
-    : `Much of it is thrown away. Set it to “${STANCE_NAMES["less-waste"]}”.`;
+  return otherSetting ?? "Sell what is left at a discount in the last hour.";
 }
 
-function adviceOnSellOuts(store: Store, item: Case): string {
-  const { product, sold, strayed, sellOuts, counted } = item;
+function adviceOnSellOuts(item: Case): string {
+  const { sold, strayed, sellOuts, counted, otherSetting } = item;
   // Sell-outs show in the till's times, but leftovers do not, so this is half of the story.
   if (!counted)
     return `It sold out on ${sellOuts} of ${item.days} days. Follow the sheet, which allows for that.`;
   if (-strayed > STRAYING_SHARE * sold)
     return "Less is made than Daybake plans. Keep to the sheet.";
-  return (product.stance ?? store.stance) === "fewer-sell-outs"
-    ? "It still runs out on busy days. Hold dough back for a second bake."
-    : `It often sells out. Set it to “${STANCE_NAMES["fewer-sell-outs"]}”.`;
+  return otherSetting ?? "Hold dough back for a second bake on busy days.";
 }
 
 /** What each item really lost, the worst first, with the one thing most likely to help. */
@@ -58,6 +66,7 @@ export async function losingItems(
   store: Store,
   { range, items }: LookBack,
   changes: { productId: string; planned: number; made: number }[],
+  most: number,
 ) {
   const { rows } = await sql<Losses>`
     select product_id, coalesce(sum(leftover_cost), 0) as leftover_cost,
@@ -66,18 +75,22 @@ export async function losingItems(
       count(*) filter (where sold_out) as sell_outs, count(discarded) > 0 as counted
     from product_days where store_id = ${store.id} and date between ${range.from} and ${range.to}
     group by product_id`.execute(db);
-  const products = new Map(items.map(({ id, product }) => [id, product]));
+  const replayed = new Map(items.map((item) => [item.id, item]));
   const changesOf = Map.groupBy(changes, (change) => change.productId);
 
   const losers = rows.flatMap((losses) => {
-    const { productId: id, leftoverCost, missedSales } = losses;
-    const product = products.get(id);
-    const moneyLost = leftoverCost + missedSales;
-    if (!product || moneyLost <= 0) return [];
+    const item = replayed.get(losses.productId);
+    const moneyLost = losses.leftoverCost + losses.missedSales;
+    return item && moneyLost > 0 ? { item, losses, moneyLost } : [];
+  });
+  losers.sort((a, b) => b.moneyLost - a.moneyLost);
+  return losers.slice(0, most).map(({ item, losses, moneyLost }) => {
+    const { id, product } = item;
+    const { leftoverCost, missedSales } = losses;
     const strayed = changesOf.get(id)?.reduce((sum, { made, planned }) => sum + made - planned, 0);
     const advise = leftoverCost > missedSales ? adviceOnLeftovers : adviceOnSellOuts;
-    const advice = advise(store, { ...losses, product, strayed: strayed ?? 0 });
+    const otherSetting = adviceOnSetting(store, item);
+    const advice = advise({ ...losses, product, strayed: strayed ?? 0, otherSetting });
     return { id, name: product.name, leftoverCost, missedSales, moneyLost, advice };
   });
-  return losers.sort((a, b) => b.moneyLost - a.moneyLost);
 }

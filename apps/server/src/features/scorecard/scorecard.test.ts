@@ -98,3 +98,21 @@ test("a store with under a week of sales has no scorecard", async () => {
   expect((await call("GET", "/scorecard")).body).toEqual({ scorecard: null });
   expect((await call("GET", "/stance")).body).toEqual({ stance: "balanced", past: null });
 });
+
+test("a setting is advised only where the replay loses less with it", async () => {
+  const { call, store } = await bakery(SWINGING, 10);
+  const scorecard = async () => (await call("GET", "/scorecard")).body.scorecard;
+  const before = await scorecard();
+  const [, percent] = /“Fewer sell-outs”, it would have lost (\d+)% less/.exec(
+    before.losers[0].advice,
+  );
+  await call("PUT", `/products/${store.bun.id}`, {
+    name: "Bun",
+    section: "Bread",
+    stance: "fewer-sell-outs",
+  });
+  const after = await scorecard();
+  const share = after.average.daybake.moneyLost / before.average.daybake.moneyLost;
+  expect(Math.round(100 * (1 - share))).toBe(Number(percent));
+  expect(after.losers[0].advice).toBe("Sell what is left at a discount in the last hour.");
+});

@@ -89,6 +89,6 @@ export async function readScorecard(services: Services, store: Store) {
     ...past.range,
     average,
     team: besideTheTeam(past, changes),
-    losers: (await losingItems(services, store, past, changes)).slice(0, ITEMS_SHOWN),
+    losers: await losingItems(services, store, past, changes, ITEMS_SHOWN),
   };
 }

@@ -4,6 +4,7 @@ import type { Services } from "../../../platform/services.ts";
 
 export interface OrderDue {
   date: Day;
+  orderId: string;
   productId: string;
   customer: string;
   quantity: number;
@@ -28,7 +29,7 @@ export async function ordersDue(
   range: DayRange,
 ): Promise<OrderDue[]> {
   const { rows } = await sql<OrderDue>`
-    select date, product_id, customer, quantity from (${linesDue(storeId, range)}) due
+    select date, order_id, product_id, customer, quantity from (${linesDue(storeId, range)}) due
     order by customer, order_id, product_id`.execute(db);
   return rows;
 }
