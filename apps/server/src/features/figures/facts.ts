@@ -34,11 +34,13 @@ export interface ProductFacts {
 export async function tillDays(
   { db }: Services,
   storeId: string,
-  from: Day,
+  { from, to }: DayRange,
 ): Promise<Map<Day, TillDay>> {
   const { rows } = await sql<TillDay>`
     select date, sum(revenue) as total, max(last_sale_minute) as last_sale_minute
-    from daily_sales where store_id = ${storeId} and date >= ${from} group by date`.execute(db);
+    from daily_sales where store_id = ${storeId} and date between ${from} and ${to} group by date`.execute(
+    db,
+  );
   return new Map(rows.map((row) => [row.date, row]));
 }
 
@@ -75,7 +77,11 @@ export async function productFacts(
       where store_id = ${storeId} and date between ${from} and ${to} and status = 'ready' and kind = 'walk_in'
     ), seen as (
       select product_id, min(date) as since from (
-        select date, product_id from product_days where store_id = ${storeId} and date < ${from}
+        -- Each day that the till reported has a row for every product seen by then.
+        select date, product_id from product_days
+        where store_id = ${storeId} and date < ${from} and date >= (
+          select date from daily_sales where store_id = ${storeId} and date < ${from}
+          order by date desc limit 1)
         union all select date, product_id from sales
         union all select date, product_id from records
       ) sightings group by product_id

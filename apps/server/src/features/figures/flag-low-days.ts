@@ -1,11 +1,15 @@
-import { type Day, weekdayOf } from "@daybake/core/days";
+import { type DayRange, weekdayOf } from "@daybake/core/days";
 import { isLowDay, usualSales } from "@daybake/core/figures";
 import type { Money } from "@daybake/core/money";
 import { sql } from "kysely";
 import type { Services } from "../../platform/services.ts";
 
-/** Sets each day's usual sales and closed check from `since` on. People's answers stay. */
-export async function flagLowDays({ db }: Services, storeId: string, since: Day): Promise<void> {
+/** Sets each day's usual sales and closed check within a range. People's answers stay. */
+export async function flagLowDays(
+  { db }: Services,
+  storeId: string,
+  { from, to }: DayRange,
+): Promise<void> {
   const days = await db
     .selectFrom("dayStats as day")
     .leftJoin("closures", (join) =>
@@ -13,6 +17,7 @@ export async function flagLowDays({ db }: Services, storeId: string, since: Day)
     )
     .select(["day.date", "salesTotal", "closedCheck", "closures.kind as closure"])
     .where("day.storeId", "=", storeId)
+    .where("day.date", "<=", to)
     .orderBy("day.date")
     .execute();
 
@@ -23,7 +28,7 @@ export async function flagLowDays({ db }: Services, storeId: string, since: Day)
     if (salesTotal && salesTotal > 0 && !closure) sameWeekdays.push(salesTotal);
     const answered = closure ? ["closed", "partial"].includes(closedCheck) : closedCheck === "open";
     const unanswered = !closure && isLowDay(salesTotal, usual) ? "asked" : "none";
-    return date < since ? [] : { date, usual, state: answered ? closedCheck : unanswered };
+    return date < from ? [] : { date, usual, state: answered ? closedCheck : unanswered };
   });
 
   await sql`

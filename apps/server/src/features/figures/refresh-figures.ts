@@ -12,18 +12,20 @@ import { flagLowDays } from "./flag-low-days.ts";
 import { type Paces, readPaces } from "./paces.ts";
 import { type ProductDay, productDay } from "./product-day.ts";
 
-// Keeps each statement, and the memory behind it, small however long the history is.
-const DAYS_AT_ONCE = 120;
+// Keeps each transaction, and the memory behind it, small however long the history is.
+const DAYS_AT_ONCE = 45;
 
-/** Works out `product_days` and `day_stats` again from `since` on, in the caller's transaction. */
-export async function refreshFigures(services: Services, store: Store, since: Day): Promise<void> {
+/**
+ * Works out `product_days` and `day_stats` again for a stretch of days from `since` on, in the
+ * caller's transaction. Gives the day to go on from, if any remain.
+ */
+export async function refreshFigures(
+  services: Services,
+  store: Store,
+  since: Day,
+): Promise<Day | undefined> {
   const { db } = services;
   const span = await reportedSpan(services, store.id);
-  await db
-    .deleteFrom("productDays")
-    .where("storeId", "=", store.id)
-    .where("date", ">=", since)
-    .execute();
   await db
     .deleteFrom("dayStats")
     .where("storeId", "=", store.id)
@@ -31,7 +33,6 @@ export async function refreshFigures(services: Services, store: Store, since: Da
       query.where(sql<boolean>`date not between ${span?.from} and ${span?.to}`),
     )
     .execute();
-  if (!span) return;
 
   // An empty day counts as zero only once a later day is reported, so it is looked at again.
   const { last } = await db
@@ -40,30 +41,32 @@ export async function refreshFigures(services: Services, store: Store, since: Da
     .where("storeId", "=", store.id)
     .executeTakeFirstOrThrow();
   const unsettled = last && last < since ? addDays(last, 1) : since;
-  const from = last && unsettled > span.from ? unsettled : span.from;
+  const from = !span || (last && unsettled > span.from) ? unsettled : span.from;
+  const end = addDays(from, DAYS_AT_ONCE);
+  const next = span && end <= span.to ? end : undefined;
 
-  const till = await tillDays(services, store.id, from);
-  const paces = await readPaces(services, store.id, span.to);
-  for (let start = from; start <= span.to; start = addDays(start, DAYS_AT_ONCE)) {
-    const end = addDays(start, DAYS_AT_ONCE - 1);
-    await workOut(
-      services,
-      store,
-      { from: start, to: end < span.to ? end : span.to },
-      { till, paces },
-    );
-  }
-  await flagLowDays(services, store.id, from);
+  await db
+    .deleteFrom("productDays")
+    .where("storeId", "=", store.id)
+    .where("date", ">=", since)
+    .$if(next !== undefined, (query) => query.where("date", "<", end))
+    .execute();
+  if (!span || from > span.to) return undefined;
+  const range = { from, to: next ? addDays(next, -1) : span.to };
+  await workOut(services, store, range, await readPaces(services, store.id, span.to));
+  await flagLowDays(services, store.id, range);
+  return next;
 }
 
 async function workOut(
   services: Services,
   store: Store,
   range: DayRange,
-  { till, paces }: { till: Map<Day, TillDay>; paces: Paces },
+  paces: Paces,
 ): Promise<void> {
   const storeId = store.id;
   const dates = eachDay(range);
+  const till = await tillDays(services, storeId, range);
   const open = await openDays(
     services,
     dates.map((date) => ({ storeId, date })),

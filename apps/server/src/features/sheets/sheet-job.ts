@@ -6,7 +6,7 @@ import type { Store } from "../../platform/database/tables/stores.ts";
 import { takeTurn } from "../../platform/database/lock.ts";
 import { enqueue, EVERY_MINUTE, type Job } from "../../platform/jobs.ts";
 import { atomically, type Services } from "../../platform/services.ts";
-import { refreshStore, takeChanges } from "../changes/refresh.ts";
+import { catchUpFigures, refreshStore, takeChanges } from "../changes/refresh.ts";
 import { findStore } from "../stores/find-store.ts";
 import { askedDays, HOURS_IF_OPEN, type StoreDay } from "../stores/open-days.ts";
 import { isDue, writeSheets } from "./drafts.ts";
@@ -59,6 +59,7 @@ export const sheetJob: Job<{ storeId: string }> = {
     // The job may have waited, so the clock says which day it is for.
     const date = todayAt(store, services.clock);
     if (!isDue(store, date, services.clock)) return;
+    await catchUpFigures(services, storeId);
     await atomically(services, async (inside) => {
       const changed = await takeChanges(inside, storeId);
       // A change's job or another worker may have made the sheet while this one waited.
