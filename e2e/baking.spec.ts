@@ -56,10 +56,12 @@ test("an owner adds a product, edits several, and arranges the sheet", async ({
   await look(page, "menu-tools");
   await row(page, "Edit many").click();
   await field(page, "Cost of Bun").fill("lots");
+  await select(page, "Edit", "Price");
   await button(page, "Save").click();
   await expect(page.getByText("Cost must be a number.")).toBeVisible();
   await look(page, "edit-many");
-  await field(page, "Cost of Bun").fill("0.35");
+  await field(page, "Cost of Bun").clear();
+  await page.keyboard.type("0.35", { delay: 50 });
   await button(page, "Save").click();
 
   await button(page, "More").click();

@@ -263,12 +263,16 @@ test("a line raised after its check-off says what is still to bake, and a count 
   const { store, croissant } = await bakery(daybake);
   await pairTablet(page, daybake, store);
   await sheetLine(page, "Croissant").click();
+  await sheetLine(page, "Baguette for orders").click();
   await allSent(page);
+  const raised = { quantity: 20, changedAt: daybake.clock.now() };
+  await daybake.db.updateTable("sheetItems").set(raised).where("kind", "=", "order").execute();
   await asOwner(daybake, store).call("PUT", `/sheets/${TODAY}/lines/${croissant.id}`, {
     quantity: 48,
   });
   await button(page, "Refresh").click();
   await expect(page.getByText("Made 36 · 12 still to bake")).toBeVisible();
+  await expect(page.getByText("Made 15 · 5 still to bake")).toBeVisible();
   await screenshots(page, "kitchen-raised");
 
   const thrownAway = page.getByRole("textbox", { name: "Thrown away: Croissant" });

@@ -13,9 +13,9 @@ export interface ProductRecord {
   checkedAt: Record<LineKind, number | null>;
   /** The first bake, where the crew entered it. */
   entered: number | null;
-  /** What the walk-in line said as it was checked off. */
-  checkedUnits: number | null;
-  /** The first bake, by either. */
+  /** What each line said as it was checked off. */
+  checkedUnits: Record<LineKind, number | null>;
+  /** The first bake for walk-in customers, by either. */
   made: number | null;
   bakes: Bake[];
   extraMade: number;
@@ -32,7 +32,7 @@ export interface KitchenDay {
 export const NOTHING_RECORDED: Readonly<ProductRecord> = {
   checkedAt: { walk_in: null, order: null },
   entered: null,
-  checkedUnits: null,
+  checkedUnits: { walk_in: null, order: null },
   made: null,
   bakes: [],
   extraMade: 0,
@@ -69,12 +69,11 @@ function apply(record: ProductRecord, event: KitchenEvent): ProductRecord {
     case "check": {
       const { kind, on, at, units = null } = event;
       const checkedAt = { ...record.checkedAt, [kind]: on ? at : null };
-      if (kind === "order") return { ...record, checkedAt };
-      const checkedUnits = on ? units : null;
-      return { ...record, checkedAt, checkedUnits, made: record.entered ?? checkedUnits };
+      const checkedUnits = { ...record.checkedUnits, [kind]: on ? units : null };
+      return { ...record, checkedAt, checkedUnits, made: record.entered ?? checkedUnits.walk_in };
     }
     case "made":
-      return { ...record, entered: event.units, made: event.units ?? record.checkedUnits };
+      return { ...record, entered: event.units, made: event.units ?? record.checkedUnits.walk_in };
     case "bake": {
       const { bakeId, units, at } = event;
       if (units === 0) return record;

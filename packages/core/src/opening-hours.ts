@@ -1,5 +1,6 @@
 import * as yup from "yup";
 import { flag, time } from "./fields.ts";
+import { minutesOf, openMinutes } from "./times.ts";
 
 const weekday = yup.object({
   open: flag("Open").required(),
@@ -15,7 +16,19 @@ export const openingHoursSchema = yup.object({
     .required()
     .length(7, "The week must have seven days.")
     .test("open", "Open on at least one day.", (week) => week.some((day) => day?.open)),
-  sheetTime: time("Sheet time").required(),
+  sheetTime: time("Sheet time")
+    .required()
+    .test(
+      "early",
+      "A sheet is made on its own day, so choose a time before you close. The evening before, use the draft.",
+      (sheetTime, { parent }) => {
+        const days: unknown[] = Array.isArray(parent.week) ? parent.week : [];
+        return !days.some(
+          (day) =>
+            weekday.isValidSync(day) && day.open && minutesOf(sheetTime) >= openMinutes(day).closes,
+        );
+      },
+    ),
 });
 
 export type OpeningHours = yup.InferType<typeof openingHoursSchema>;

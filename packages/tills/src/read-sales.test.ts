@@ -187,9 +187,35 @@ test.each([
   ["an empty file", [], /empty/],
   ["a header alone", [HEADER], /no rows/],
   ["a period's summary", ["Item,Quantity", "Bun,4"], /holds the date/],
+  [
+    "a header of two rows",
+    [",Bun,,Tart,", "Date,Made,Sold,Made,Sold", "2027-02-15,9,8,5,4", "2027-02-16,9,7,5,3"],
+    /"Made" more than once/,
+  ],
   ["an old workbook", Buffer.from("d0cf11e0a1b11ae1", "hex"), /old Excel file/],
   ["a cut-off workbook", zipSync({ "xl/workbook.xml": Buffer.of(1) }).slice(0, 40), /cut short/],
   ["a picture", Buffer.from("89504e470d0a1a0a0000000d49484452", "hex"), /not a CSV/],
 ])("%s is refused with its cause", async (_, file, cause) => {
   await expect(read(file)).rejects.toThrow(cause);
+});
+
+test("a date that is merged down its rows counts for each of them", async () => {
+  const date = { value: new Date("2027-02-15"), format: "d-mmm", rowSpan: 2 };
+  const rows = [HEADER.split(","), [date, "Bun", 4], [null, "Tart", 2], [null, "Pie", 1]];
+  expect(await read(await writeExcelFile(rows).toBuffer())).toMatchObject({
+    totals: ["2027-02-15 Bun: 4", "2027-02-15 Tart: 2"],
+    unread: [{ line: 4, reason: "It has no date." }],
+  });
+});
+
+test("a formula's error, or one without a result, leaves its row unread", async () => {
+  const formula = { type: "Formula", value: "1+1" };
+  const rows = [HEADER.split(","), ["2027-02-15", "#N/A", 4], ["2027-02-15", "Bun", formula]];
+  const { unread } = await read(
+    await writeExcelFile([...rows, ["2027-02-15", "Pie", 1]]).toBuffer(),
+  );
+  expect(unread.map(({ reason }) => reason)).toEqual([
+    "Its item is the error #N/A.",
+    'The quantity "a formula without its result" is not a number.',
+  ]);
 });

@@ -58,6 +58,7 @@ export function findLayout(header: Row, sample: Row[], answers: FileAnswers): La
   const shape = answers.shape ?? shapeOf(columns, spare, dateColumns.length, sample);
   let grid: ColumnProfile[] = [];
   if (shape === "item-columns") grid = spare.filter((one) => one.holdsNumbers || !one.holdsWords);
+  if (shape === "item-columns") requireOwnNames(header, grid);
   if (shape === "date-columns") {
     grid = dateColumns;
     columns.item ??= profiles.find(({ holdsWords }) => holdsWords)?.column;
@@ -170,6 +171,15 @@ function shapeOf(
   return isGrid && (columns.quantity === undefined || counted.length > 2)
     ? "item-columns"
     : "lines";
+}
+
+/** Such as Made and Sold under each item, whose own name stands in a row above. */
+function requireOwnNames({ cells }: Row, grid: ColumnProfile[]): void {
+  const byName = Map.groupBy(cells, itemKey);
+  const twice = grid.find(({ label }) => (byName.get(itemKey(label))?.length ?? 0) > 1);
+  if (!twice) return;
+  const advice = "Keep one column for each item, with its name over the units sold.";
+  throw new Refusal("invalid", `The header has "${twice.label}" more than once. ${advice}`);
 }
 
 /** A row per receipt, its items run together in one cell, as in `Latte, 2 x Scone`. */

@@ -16,6 +16,9 @@ import { quoted, Unreadable } from "./spelling.ts";
 
 /** For an amount keyed in without an item. */
 const UNNAMED = "Unnamed item";
+/** What a spreadsheet leaves of a long number, 15 digits or an exponent, tells no receipt from the next. */
+const CUT_SHORT = /^\s*(\d{15}0+|[\d.,]+e\+\d+)\s*$/i;
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
 
 export function saleRows(context: RowContext): RowReader {
   const { layout, spelling, emit } = context;
@@ -29,8 +32,9 @@ export function saleRows(context: RowContext): RowReader {
 
   function read(cells: string[]): void {
     const { date, seconds } = readWhen(cellAt(cells, columns.date), cells);
-    const receipt = cellAt(cells, columns.receipt);
-    const item = readItem(cells, seconds !== null || receipt !== "");
+    const receiptCell = cellAt(cells, columns.receipt);
+    const receipt = CUT_SHORT.test(receiptCell) ? "" : receiptCell;
+    const item = readItem(cells, seconds !== null || receiptCell !== "");
     const mark = readMark(cells);
 
     let quantity = readQuantity(spelling, cellAt(cells, columns.quantity));
@@ -71,6 +75,7 @@ function itemReader(context: RowContext): (cells: string[], isOneSale: boolean) 
   return (cells, isOneSale) => {
     const name = readName(cellAt(cells, layout.columns.item));
     const variant = readVariant(cellAt(cells, layout.columns.variant));
+    if (FORMULA_ERROR.test(name)) throw new Unreadable(`Its item is the error ${name}.`);
     if (name && variant) return withVariant(name)(variant);
     // Without a time or a receipt, such a row is as likely a day's subtotal as a sale.
     if (!isOneSale && (isTotals(name) || !(name || variant)))

@@ -58,11 +58,11 @@ export function useAddNote(date: Day) {
   );
 }
 
-export function useAddClosure() {
+export function useAddClosure(done: string) {
   return useWrite(
     (closure: NewClosure, storeId) =>
       json(store.closures.$post({ param: { storeId }, json: closure })),
-    { done: "Closure saved" },
+    { done },
   );
 }
 

@@ -43,7 +43,7 @@ export function ClosureForm(): ReactNode {
       title={opening ? "Open this day" : "Mark closed / partial"}
       back="/calendar"
       form={form}
-      onSubmit={useAddClosure().submit}
+      onSubmit={useAddClosure(opening ? "Day opened" : "Closure saved").submit}
     >
       <DateField form={form} name="date" label="Date" min={from} max={to} />
       <DateField

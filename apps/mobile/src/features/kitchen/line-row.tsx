@@ -22,9 +22,12 @@ export function isChecked(day: WorkDay, line: Line): boolean {
   return day.recordOf(line.productId).checkedAt[line.kind] !== null;
 }
 
-function remarkOn(day: WorkDay, { productId, quantity, changed }: Line): string {
-  const { made, extraMade } = day.recordOf(productId);
-  const { carriedIn, expired } = day.stock[productId] ?? {};
+function remarkOn(day: WorkDay, { productId, kind, quantity, changed }: Line): string {
+  const record = day.recordOf(productId);
+  const { made, extraMade, carriedIn, expired } =
+    kind === "walk_in"
+      ? { ...record, ...day.stock[productId] }
+      : { made: record.checkedUnits.order, extraMade: 0 };
   const short = changed && made !== null ? quantity - made - extraMade : 0;
   return joined(
     Boolean(expired) && `Throw away ${expired} kept too long`,
@@ -48,7 +51,7 @@ export function LineRow({ day, line, onEdit }: LineRowProps): ReactNode {
   const { target } = useSize();
   const checked = isChecked(day, line);
   const walkIn = kind === "walk_in";
-  const remark = walkIn ? remarkOn(day, line) : "";
+  const remark = remarkOn(day, line);
   const amount = `${batchesOf(line, product)} ${line.quantity} ${line.unit}`.trim();
   const spoken = [nameOfLine(line), amount, line.changed ? "changed" : "", remark];
   const gap = narrow ? 0 : space.md;

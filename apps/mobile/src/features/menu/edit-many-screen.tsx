@@ -48,9 +48,10 @@ function MenuTable({ menu }: { menu: Product[] }): ReactNode {
   const errors = form.formState.errors.products;
   const hasError = (column: MenuColumn): boolean =>
     products.some((_, index) => errors?.[index]?.[column.value]);
-  const columns = COLUMNS.filter(
-    (column) => isLaptop || column.value === (COLUMNS.find(hasError)?.value ?? chosen),
-  );
+  // A phone turns to a column with an error, and stays there while it is typed over.
+  const failing = COLUMNS.filter(hasError).map(({ value }) => value);
+  if (failing[0] && !failing.includes(chosen)) setChosen(failing[0]);
+  const columns = COLUMNS.filter(({ value }) => isLaptop || value === chosen);
 
   function save(typed: MenuChanges): Promise<unknown> {
     const changed = typed.products.flatMap((row, index) => {

@@ -44,7 +44,7 @@ export function MenuScreen(): ReactNode {
   const confirming = useConfirmMenu();
   const [selected, setSelected] = useState<string[] | null>(null);
   const [showsTools, setShowsTools] = useState(false);
-  const { products = [], confirmed = true } = query.data ?? {};
+  const { products = [], unplanned = [], confirmed = true } = query.data ?? {};
   const { found, input } = useSearch(products, (product) => `${product.name} ${product.section}`);
   const asksToConfirm = !confirmed && products.length > 0;
 
@@ -52,7 +52,7 @@ export function MenuScreen(): ReactNode {
     const { id, price, retired } = product;
     const texts = {
       title: product.name,
-      detail: describe(product),
+      detail: joined(unplanned.includes(id) && "Needs a starting quantity", describe(product)),
       value: formatMoney(price, currency),
     };
     if (!selected)

@@ -31,7 +31,11 @@ export function productOptions(
 ): Option<string>[] {
   return products
     .filter(({ id, retired }) => !retired || chosen.includes(id))
-    .map(({ id, name, section }) => ({ value: id, label: name, detail: section }));
+    .map(({ id, name, section, retired }) => ({
+      value: id,
+      label: name,
+      detail: retired ? "Retired" : section,
+    }));
 }
 
 export function sectionsOf(products: Product[]): string[] {

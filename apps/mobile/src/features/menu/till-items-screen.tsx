@@ -131,8 +131,8 @@ function MatchDialog({ item, products, onClose }: MatchDialogProps): ReactNode {
           form={form}
           name="productId"
           label="Counts as"
-          hint="Its past sales move with it."
-          options={[notMade, ...productOptions(products, item.productId)]}
+          hint="Its past sales move with it. A product that is left with no till item retires."
+          options={[notMade, ...productOptions(products, ...products.map(({ id }) => id))]}
         />
         {productId && (
           <NumberField

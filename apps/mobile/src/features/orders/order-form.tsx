@@ -109,7 +109,7 @@ function OrderForm({ order, values }: { order?: Order; values: OrderValues }): R
             form={form}
             name="correctsPast"
             label="Correct past days too"
-            hint="Otherwise the change holds from today."
+            hint="Otherwise the change holds from today, or from a later first day."
           />
         )}
       </Column>

@@ -119,9 +119,9 @@ function Reasons({ line }: { line: Line }): ReactNode {
 }
 
 function Recent({ why: { date, recent } }: { why: Explanation }): ReactNode {
-  const title = `Recent ${formatDay(date, "weekday")}s`;
+  const title = "Recent weeks";
   return (
-    <Section title={title}>
+    <Section title={title} aside={formatDay(date, "weekday")}>
       <Table
         label={title}
         items={recent}

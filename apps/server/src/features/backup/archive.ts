@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 import { mkdir, mkdtempDisposable, readdir, symlink, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { Refusal } from "@daybake/core/refusal";
@@ -28,6 +28,9 @@ export async function writeArchive(
 ): Promise<void> {
   if (!existsSync(dirname(path)))
     throw new Refusal("invalid", `There is no folder ${dirname(path)}.`);
+  if (statSync(path, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new Refusal("invalid", `${path} is a folder. Name a file in it.`);
+  }
   await using staging = await mkdtempDisposable(join(config.DAYBAKE_DATA, STAGING));
   await mkdir(join(staging.path, TABLES));
   await db

@@ -12,7 +12,7 @@ const ics = (...events) =>
     "",
   ].join("\r\n");
 const read = (...events) =>
-  readCalendarFile(ics(...events), "Europe/Paris", "2027-03-10").map(
+  readCalendarFile(ics(...events), "Europe/Paris", "2027-03-10").events.map(
     ({ date, lastDate }) => `${date} ${lastDate}`,
   );
 
@@ -58,6 +58,7 @@ test("a day that is usually closed gets a sheet once it is opened", async () => 
     opensAt: "07:00",
     closesAt: "17:00",
   }));
+  expect((await call("PUT", "/hours", { week, sheetTime: "22:00" })).body.field).toBe("sheetTime");
   await call("PUT", "/hours", { week, sheetTime: "03:00" });
   expect(await sheet("2027-03-11")).toEqual({});
   await call("POST", "/closures", {
@@ -98,6 +99,8 @@ test.for([
     ["DTSTART;TZID=Europe/Paris:20270410T200000", "DTEND;TZID=Europe/Paris:20270411T020000"],
     "2027-04-10 2027-04-10",
   ],
+  [["DTSTART:20270410"], "2027-04-10 2027-04-10"],
+  [["DTSTART;TZID=America/New_York:20270403T200000"], "2027-04-04 2027-04-04"],
   [["DTSTART;VALUE=DATE:19900621", "RRULE:FREQ=YEARLY"], "1990-06-21 1990-06-21"],
 ])("%j covers %s", ([lines, days]) => {
   expect(read(lines)).toEqual([days]);
@@ -123,13 +126,64 @@ test("a series leaves out its excepted, moved and cancelled days", () => {
   ).toEqual(["2027-03-06 2027-03-06", "2027-03-21 2027-03-21"]);
 });
 
+const WEEKLY = ["UID:a", "DTSTART;VALUE=DATE:20270403", "RRULE:FREQ=WEEKLY;COUNT=4"];
+
+test.for([
+  {
+    parts: [["DTSTART;VALUE=DATE:20270403", "RDATE;VALUE=DATE:20270410,20270420"]],
+    days: [3, 10, 20],
+  },
+  { parts: [[...WEEKLY, "EXDATE;VALUE=DATE:20270409,20270410"]], days: [3, 17, 24] },
+  {
+    parts: [WEEKLY, ["UID:a", "RECURRENCE-ID:20270410T000000", "DTSTART;VALUE=DATE:20270411"]],
+    days: [3, 11, 17, 24],
+  },
+  {
+    parts: [
+      WEEKLY,
+      [
+        "UID:a",
+        "RECURRENCE-ID;VALUE=DATE;RANGE=THISANDFUTURE:20270410",
+        "DTSTART;VALUE=DATE:20270411",
+      ],
+    ],
+    days: [3, 11, 18, 25],
+  },
+])("a series falls on April's $days", ({ parts, days }) => {
+  expect(
+    read(...parts)
+      .toSorted()
+      .map((span) => Number(span.slice(8, 10))),
+  ).toEqual(days);
+});
+
 test("what is not a calendar, or never ends, is refused with its cause", () => {
   expect(() => readCalendarFile("date,item\n1,2", "UTC", "2027-03-10")).toThrow(
     /not a readable calendar/,
   );
   expect(() => read(["DTSTART;VALUE=DATE:20100101"])).toThrow(/no event from/);
-  expect(() => read(["DTSTART:20270101T000000", "RRULE:FREQ=HOURLY"])).toThrow(/more than 5000/);
+  const daily = ["DTSTART:20240101T090000", "RRULE:FREQ=DAILY"];
+  expect(() => read(daily, daily, daily)).toThrow(/more than 5000/);
   expect(() =>
     read(["DTSTART;VALUE=DATE:20270105", "RRULE:FREQ=DAILY;INTERVAL=7;BYDAY=MO"]),
   ).toThrow(/too long|no event/);
+});
+
+test("a file that has changed moves and cancels its own events, and no others", async () => {
+  const { call } = await bakery();
+  const send = (...events) =>
+    call("POST", "/events/file?kind=event", new TextEncoder().encode(ics(...events)));
+  const event = (title, day, ...more) => [
+    `UID:${title}`,
+    `SUMMARY:${title}`,
+    `DTSTART:202704${day}`,
+    ...more,
+  ];
+  await send(event("Market", 10));
+  await send(event("Run", 11), event("Fair", 12));
+  await send(event("Run", 13), event("Fair", 12, "STATUS:CANCELLED"));
+  expect((await call("GET", "/events")).body.events).toMatchObject([
+    { title: "Market", date: "2027-04-10" },
+    { title: "Run", date: "2027-04-13" },
+  ]);
 });

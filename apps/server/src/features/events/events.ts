@@ -14,8 +14,12 @@ export function listEvents({ db }: Services, storeId: string) {
     .execute();
 }
 
-/** An event of the same name and first day is replaced, so a file can be brought in again. */
-export function addEvents(outer: Services, storeId: string, events: EventValues[]): Promise<void> {
+/** An event of the same name and first day is replaced. */
+export function addEvents(
+  outer: Services,
+  storeId: string,
+  events: (EventValues & { uid?: string })[],
+): Promise<void> {
   return atomically(outer, async (services) => {
     const { db } = services;
     const rows = events.map((event) => ({
@@ -32,6 +36,7 @@ export function addEvents(outer: Services, storeId: string, events: EventValues[
           yearly: eb.ref("excluded.yearly"),
           kind: eb.ref("excluded.kind"),
           effect: eb.ref("excluded.effect"),
+          uid: eb.ref("excluded.uid"),
         })),
       )
       .execute();

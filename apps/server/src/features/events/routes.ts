@@ -1,13 +1,11 @@
 import { eventKindSchema, eventSchema, MAX_CALENDAR_FILE_MEGABYTES } from "@daybake/core/events";
-import { flag, id, parse } from "@daybake/core/fields";
-import { Refusal } from "@daybake/core/refusal";
+import { flag, id } from "@daybake/core/fields";
 import * as yup from "yup";
-import { todayAt } from "../../platform/clock.ts";
 import { allow } from "../../platform/http/gate.ts";
 import { body, params, query, upTo } from "../../platform/http/input.ts";
 import { router } from "../../platform/http/router.ts";
-import { readCalendarFile } from "./calendar-file.ts";
 import { addEvents, changeEvent, listEvents, removeEvent } from "./events.ts";
+import { importCalendar } from "./import-calendar.ts";
 
 const member = allow.member();
 const event = params(yup.object({ eventId: id("Event").required() }));
@@ -24,17 +22,9 @@ export const eventRoutes = router()
   })
   .post("/stores/:storeId/events/file", member, query(eventKindSchema), calendarFile, async (c) => {
     const { services, store } = c.var;
-    const today = todayAt(store, services.clock);
-    const events = readCalendarFile(await c.req.text(), store.timezone, today).map((found) => {
-      try {
-        return parse(eventSchema, { ...found, ...c.req.valid("query") });
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        throw new Refusal("invalid", `"${found.title}" on ${found.date}: ${error.message}`);
-      }
+    return c.json({
+      count: await importCalendar(services, store, await c.req.text(), c.req.valid("query")),
     });
-    await addEvents(services, store.id, events);
-    return c.json({ count: events.length });
   })
   .put("/stores/:storeId/events/:eventId", member, event, body(eventSchema), async (c) => {
     const { eventId } = c.req.valid("param");

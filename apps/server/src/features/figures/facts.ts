@@ -1,6 +1,7 @@
 import type { Day, DayRange } from "@daybake/core/days";
 import type { Money } from "@daybake/core/money";
 import { sql } from "kysely";
+import { daySeries } from "../../platform/database/day-series.ts";
 import type { Services } from "../../platform/services.ts";
 import { walkInSales } from "../sales/walk-in-sales.ts";
 
@@ -18,7 +19,7 @@ export interface ProductFacts {
   shelfLifeDays: number;
   price: Money | null;
   cost: Money | null;
-  /** Without the orders that pass through the till. Null for a product that the till lacks. */
+  /** Without the orders that pass through the till. Null until the till first sells it. */
   tillSold: number | null;
   /** Units that the till sold without saying for how much. */
   unpriced: number | null;
@@ -76,28 +77,25 @@ export async function productFacts(
       select date, product_id, quantity from sheets join sheet_items on sheet_id = sheets.id
       where store_id = ${storeId} and date between ${from} and ${to} and status = 'ready' and kind = 'walk_in'
     ), seen as (
-      select product_id, min(date) as since from (
-        -- Each day that the till reported has a row for every product seen by then.
-        select date, product_id from product_days
+      select product_id, min(date) as since, min(date) filter (where by_till) as on_till_since from (
+        -- Each day that the till reported has a row for every product that it had sold by then.
+        select date, product_id, by_till from product_days
         where store_id = ${storeId} and date < ${from} and date >= (
           select date from daily_sales where store_id = ${storeId} and date < ${from}
           order by date desc limit 1)
-        union all select date, product_id from sales
-        union all select date, product_id from records
+        union all select date, product_id, true from sales
+        union all select date, product_id, false from records
       ) sightings group by product_id
-    ), days as (
-      select ${from}::date + n as date from generate_series(0, ${to}::date - ${from}::date) n
-    ), on_till as (select distinct product_id from till_items where store_id = ${storeId})
+    ), days as (${daySeries({ from, to })})
     select date, product_id, name, shelf_life_days,
       coalesce(past.price, products.price) as price, coalesce(past.cost, products.cost) as cost,
-      case when on_till.product_id is not null then coalesce(sold, 0) end as till_sold,
+      case when date >= on_till_since then coalesce(sold, 0) end as till_sold,
       unpriced, last_sale_minute,
       lines.quantity as on_sheet, made, coalesce(extra_made, 0) as extra_made, sold_out_at, discarded, kept
     from seen join days on date >= since
     left join sales using (date, product_id)
     left join records using (date, product_id)
     left join lines using (date, product_id)
-    left join on_till using (product_id)
     join products on products.id = product_id
     left join lateral (
       select price, cost from past_prices

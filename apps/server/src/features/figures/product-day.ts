@@ -81,6 +81,7 @@ export function productDay(facts: ProductFacts, setting: Setting): ProductDay | 
     productId,
     name,
     sold,
+    byTill: tillSold !== null,
     made,
     discarded: wasted,
     kept,

@@ -79,7 +79,9 @@ async function workOut(
   );
   const stock = await carriedStock(services, storeId, range);
 
-  const products = (await productFacts(services, storeId, range)).flatMap((facts) => {
+  const known = await productFacts(services, storeId, range);
+  const baked = new Set(known.flatMap(({ date, made }) => (made ? date : [])));
+  const products = known.flatMap((facts) => {
     const { date, productId } = facts;
     const hours = hoursOn.get(date);
     const pace = paces.ofProduct(productId) ?? (hours ? evenPace(hours) : null);
@@ -96,7 +98,8 @@ async function workOut(
   const productsOn = Map.groupBy(products, (row) => row.date);
   const days = dates.map((date) => {
     const rows = productsOn.get(date) ?? [];
-    const empty = rows.length === 0 && hoursOn.has(date) ? 0 : null;
+    // A day on which the crew baked did trade, so its sales are unknown and not nothing.
+    const empty = rows.length === 0 && hoursOn.has(date) && !baked.has(date) ? 0 : null;
     const tillDay = till.get(date);
     const salesTotal =
       sumKnown([tillDay?.total ?? null, ...rows.map((row) => row.salesValue)]) ??
@@ -110,10 +113,10 @@ async function workOut(
   });
 
   await sql`
-    insert into product_days (store_id, date, product_id, sold, sold_out, sold_out_minute, trade_passed,
+    insert into product_days (store_id, date, product_id, sold, by_till, sold_out, sold_out_minute, trade_passed,
       made, discarded, kept, waste_value, leftover_cost, missed_sales_estimate)
     select ${storeId}, * from json_to_recordset(${JSON.stringify(products)}::text::json) as rows (
-      date date, "productId" uuid, sold real, "soldOut" boolean, "soldOutMinute" smallint, "tradePassed" real,
+      date date, "productId" uuid, sold real, "byTill" boolean, "soldOut" boolean, "soldOutMinute" smallint, "tradePassed" real,
       made int, discarded int, kept int, "wasteValue" bigint, "leftoverCost" bigint, "missedSalesEstimate" bigint)
     on conflict do nothing`.execute(services.db);
   await services.db

@@ -1,6 +1,7 @@
 import { addDays, type Day, type DayRange, eachDay } from "@daybake/core/days";
 import { followStock, type Opening, stockMemory, unitsMade } from "@daybake/core/stock";
 import { sql } from "kysely";
+import { daySeries } from "../../platform/database/day-series.ts";
 import type { Services } from "../../platform/services.ts";
 
 const NOTHING_KEPT = { made: 0, kept: 0 };
@@ -10,10 +11,7 @@ const CLOSED_DAYS_SEEN = 7;
 /** Days with sales or a ready sheet, unless the store was closed after all. */
 async function tradingDays({ db }: Services, storeId: string, range: DayRange): Promise<Set<Day>> {
   const { rows } = await sql<{ date: Day }>`
-    select date from (
-      select ${range.from}::date + n as date
-      from generate_series(0, ${range.to}::date - ${range.from}::date) n
-    ) days
+    select date from (${daySeries(range)}) days
     where (
       exists (select from daily_sales where store_id = ${storeId} and date = days.date)
       or exists (

@@ -220,3 +220,12 @@ test("what was checked off stays what was made when its line changes", async () 
   await send([check({ on: false, turn: 1 })]);
   expect([await records(), await changes()]).toMatchObject([[{ made: null }], [{ since: TODAY }]]);
 });
+
+test("a day that was baked for and not counted has unknown sales", async () => {
+  const { check, event, send, daybake } = await setupKitchen();
+  const count = (date) => event({ type: "count", date, discarded: 1, kept: 0 });
+  await send([count("2027-03-06"), check({ date: "2027-03-07", units: 36 }), count("2027-03-09")]);
+  await daybake.runJobs();
+  const days = daybake.db.selectFrom("dayStats").select("salesTotal").orderBy("date");
+  expect((await days.execute()).slice(1, 3)).toEqual([{ salesTotal: null }, { salesTotal: 0 }]);
+});

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import type { Services } from "../../platform/services.ts";
 import { editMenu, type NewProduct } from "./edit-menu.ts";
@@ -14,12 +15,13 @@ export function importMenu(
   rows: NewProduct[],
 ): Promise<MenuImport> {
   return editMenu(services, store, async (menu) => {
-    let changed = 0;
+    const counts = { added: 0, changed: 0 };
     for (const row of rows) {
       const known = menu.named(row.name);
+      if (known && isDeepStrictEqual(known, { ...known, ...row })) continue;
       await (known ? menu.change(known.id, row) : menu.add(row));
-      if (known) changed++;
+      counts[known ? "changed" : "added"]++;
     }
-    return { added: rows.length - changed, changed };
+    return counts;
   });
 }

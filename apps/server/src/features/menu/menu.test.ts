@@ -164,6 +164,8 @@ test.for(["EUR", "JPY", "KWD"])(
     const { call } = asOwner(daybake, to);
     expect((await call("POST", "/menu/file", text(out))).body).toEqual({ added: 2, changed: 0 });
     expect((await call("GET", "/menu/file")).body).toBe(out);
+    expect((await call("POST", "/menu/file", text(out))).body).toEqual({ added: 0, changed: 0 });
+    expect((await call("GET", "/menu")).body.unplanned).toHaveLength(2);
   },
 );
 
@@ -195,7 +197,7 @@ test.for([
   expect(await saved.execute()).toEqual([{ price: units }]);
 });
 
-test("a product that the till does not know is planned from its counts", async () => {
+test("a product that the till does not know is planned from its counts, and keeps them later", async () => {
   const { daybake, make, db, store, sheet } = await menu(100);
   const quiche = await make.product(store, { name: "Quiche", startingQuantity: 20 });
   const counts = eachDay({ from: "2027-02-28", to: "2027-03-09" }).map((date) => {
@@ -205,6 +207,12 @@ test("a product that the till does not know is planned from its counts", async (
   await storeChanged(daybake.services, store.id, ALL_HISTORY);
   expect(Math.abs((await sheet("2027-03-11")).Quiche - 18)).toBeLessThanOrEqual(2);
   const sold = db.selectFrom("productDays").select("sold").where("productId", "=", quiche.id);
+  expect(await sold.distinct().execute()).toEqual([{ sold: 18 }]);
+
+  const line = { date: "2027-03-09", seconds: null, item: "Quiche", quantity: 18, revenue: null };
+  await importSales(daybake.services, store, [line], { name: "", source: "file" });
+  await storeChanged(daybake.services, store.id, ALL_HISTORY);
+  await daybake.runJobs();
   expect(await sold.distinct().execute()).toEqual([{ sold: 18 }]);
 });
 

@@ -17,7 +17,7 @@ import { copyMenu } from "./copy-menu.ts";
 import { editMenu } from "./edit-menu.ts";
 import { importMenu } from "./import-menu.ts";
 import { readMenuFile, writeMenuFile } from "./menu-file.ts";
-import { readMenu } from "./read-menu.ts";
+import { readMenu, unplannedIds } from "./read-menu.ts";
 import { confirmMenu, makeProductOf, matchTillItem, tillItems } from "./till-items.ts";
 
 const member = allow.member();
@@ -29,7 +29,8 @@ export const menuRoutes = router()
   .get("/menu", member, async (c) => {
     const { services, store } = c.var;
     const products = await readMenu(services, store.id);
-    return c.json({ products, confirmed: store.menuConfirmedAt !== null });
+    const unplanned = await unplannedIds(services, store.id);
+    return c.json({ products, unplanned, confirmed: store.menuConfirmedAt !== null });
   })
   .patch("/menu", member, body(menuChangesSchema), async (c) => {
     await editMenu(c.var.services, c.var.store, async (menu) => {

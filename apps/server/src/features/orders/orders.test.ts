@@ -78,3 +78,18 @@ test("an order for a closed day, or of another store's product, is refused", asy
   expect((await call("POST", "/orders", order(1, { lines }))).status).toBe(404);
   expect(await listed()).toEqual([]);
 });
+
+test("a change from a later day keeps the order until then, and cannot reach back over it", async () => {
+  const { call, sheet, order, listed } = await bakery();
+  await call("POST", "/orders", order(10));
+  await call("PUT", `/orders/${(await listed())[0].id}`, order(25, { firstDate: "2027-03-13" }));
+  const ordered = async (date) => (await sheet(date))["Bun ordered"];
+  expect([await ordered("2027-03-12"), await ordered("2027-03-13")]).toEqual([10, 25]);
+
+  const before = await listed();
+  expect((await call("PUT", `/orders/${before[1].id}`, order(12))).body).toMatchObject({
+    error: expect.stringContaining("Hotel has another standing order for Bun"),
+    field: "firstDate",
+  });
+  expect(await listed()).toEqual(before);
+});

@@ -1,6 +1,7 @@
-import { addDays, type Day, weekdayOf } from "@daybake/core/days";
+import { addDays, type Day, type Weekday, weekdayOf } from "@daybake/core/days";
 import type { OrderValues } from "@daybake/core/orders";
 import { Refusal } from "@daybake/core/refusal";
+import { sql } from "kysely";
 import { todayAt } from "../../platform/clock.ts";
 import type { Store } from "../../platform/database/tables/stores.ts";
 import { notFound } from "../../platform/http/errors.ts";
@@ -52,6 +53,37 @@ export async function listOrders(services: Services, store: Store) {
   }));
 }
 
+/** A change splits a standing order in two, and the second part must not reach back over the first. */
+async function refuseOverlap(
+  { db }: Services,
+  storeId: string,
+  order: OrderValues & { weekdays: Weekday[] },
+): Promise<void> {
+  const { customer, firstDate, lastDate, weekdays, lines } = order;
+  const other = await db
+    .selectFrom("orders")
+    .innerJoin("orderLines", "orderId", "orders.id")
+    .innerJoin("products", "products.id", "productId")
+    .select("name")
+    .where("orders.storeId", "=", storeId)
+    .where(
+      sql<boolean>`lower(customer) = lower(${customer}) and orders.weekdays && ${weekdays}::smallint[]`,
+    )
+    .where(sql<boolean>`last_date is distinct from first_date`)
+    .where(
+      sql<boolean>`daterange(first_date, last_date, '[]') && daterange(${firstDate}, ${lastDate}, '[]')`,
+    )
+    .where(
+      "productId",
+      "in",
+      lines.map(({ productId }) => productId),
+    )
+    .executeTakeFirst();
+  if (!other) return;
+  const cause = `${customer} has another standing order for ${other.name} on some of those days.`;
+  throw new Refusal("conflict", `${cause} Change or remove that one first.`, "firstDate");
+}
+
 export function addOrder(outer: Services, store: Store, order: OrderValues): Promise<void> {
   return atomically(outer, async (services) => {
     const { db } = services;
@@ -73,6 +105,7 @@ export function addOrder(outer: Services, store: Store, order: OrderValues): Pro
 
     const lastDate = repeats ? order.lastDate : firstDate;
     const weekdays = (repeats && order.weekdays) || [weekdayOf(firstDate)];
+    if (repeats) await refuseOverlap(services, storeId, { ...order, weekdays });
     const { id: orderId } = await db
       .insertInto("orders")
       .values({ storeId, customer, firstDate, lastDate, weekdays, throughTill, note })
@@ -87,14 +120,14 @@ export function addOrder(outer: Services, store: Store, order: OrderValues): Pro
 }
 
 /**
- * A running order ends yesterday, because past days' walk-in sales were worked out with it. Any
- * other is removed. Says which of the two happened.
+ * A running order ends yesterday, because past days' walk-in sales were worked out with it, or on
+ * the eve of a later `firstDate`. Any other is removed. Says which of the two happened.
  */
 export function removeOrder(
   outer: Services,
   store: Store,
   id: string,
-  { correctsPast = false } = {},
+  { correctsPast, repeats, firstDate }: Partial<OrderValues> = {},
 ): Promise<"ended" | "removed"> {
   return atomically(outer, async (services) => {
     const { db, clock } = services;
@@ -106,8 +139,10 @@ export function removeOrder(
       .forUpdate()
       .executeTakeFirstOrThrow(notFound("Order"));
     const ends = isRunning(order, today) && !correctsPast;
+    const eve = addDays(repeats && firstDate && firstDate > today ? firstDate : today, -1);
+    const lastDate = order.lastDate && order.lastDate < eve ? order.lastDate : eve;
     const change = ends
-      ? db.updateTable("orders").set("lastDate", addDays(today, -1)).where("id", "=", id)
+      ? db.updateTable("orders").set({ lastDate }).where("id", "=", id)
       : db.deleteFrom("orders").where("id", "=", id);
     await change.execute();
     await storeChanged(services, store.id, ends ? today : order.firstDate);

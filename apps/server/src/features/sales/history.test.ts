@@ -5,7 +5,7 @@ import { expect, test } from "vitest";
 import { dumpTables } from "../../testing/dump.ts";
 import { importer } from "../../testing/importer.ts";
 import { salesIn } from "../../testing/sales.ts";
-import { asOwner } from "../../testing/trade.ts";
+import { asOwner, daysOf, storeThatSold } from "../../testing/trade.ts";
 import { undoImport } from "./imports.ts";
 
 const FIRST = "2027-03-01";
@@ -182,4 +182,18 @@ test("sales without a price are valued like the item's others, or else at its me
   expect(await db.selectFrom("dayStats").select("salesTotal").execute()).toEqual([
     { salesTotal: 4600 },
   ]);
+});
+
+test("sales that arrive after their day was counted offer the ready sheet an update", async () => {
+  const daybake = await importer();
+  const store = await storeThatSold(daybake, [...daysOf(14, 30), null], 0);
+  const count = { storeId: store.id, date: "2027-03-09", productId: store.bun.id };
+  await daybake.db
+    .insertInto("kitchenDays")
+    .values({ ...count, made: 30, discarded: 0, kept: 0 })
+    .execute();
+  await daybake.tick();
+  await daybake.bring(store, ["2027-03-09,08:00,Bun,90,1.00"]);
+  await daybake.runJobs();
+  expect((await asOwner(daybake, store).call("GET", "/today")).body.update).toHaveLength(1);
 });

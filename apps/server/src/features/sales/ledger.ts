@@ -3,7 +3,7 @@ import type { Day } from "@daybake/core/days";
 import { currencyDecimals, roundMoney } from "@daybake/core/money";
 import { Refusal } from "@daybake/core/refusal";
 import { Items, type SaleLine } from "@daybake/tills";
-import { type DayLines, NO_RECEIPT, NO_TIME } from "./history/day-lines.ts";
+import { type DayLines, NO_TIME } from "./history/day-lines.ts";
 
 /** Fifty times a busy bakery's. Matching a day against earlier imports is done in one go. */
 const MAX_LINES_A_DAY = 50_000;
@@ -73,13 +73,9 @@ function toMoney(amount: number): number {
   return (Math.abs(amount - nearest) < 0.25 ? nearest : roundMoney(amount)) || 0;
 }
 
-/** What a spreadsheet leaves of a long number: 15 digits, or fewer and an exponent. */
-const CUT_SHORT = /^(\d{15}0+|[\d.,]+e\+\d+)$/i;
-
 /** The same with and without the leading zeros that a spreadsheet drops. */
 function receiptHash(receipt = ""): number {
   const number = Number(receipt);
-  const isWhole = Number.isInteger(number) && number < 1e15 && !receipt.includes("+");
-  if (isWhole) return number % 2 ** 30;
-  return CUT_SHORT.test(receipt.trim()) ? NO_RECEIPT : crc32(receipt.trim()) >>> 2;
+  const isWhole = Number.isInteger(number) && number < 1e15;
+  return isWhole ? number % 2 ** 30 : crc32(receipt.trim()) >>> 2;
 }

@@ -10,6 +10,11 @@ test.for([
   { sales: Array(5).fill(`${DAY},,Bun,1`), totals: [`${DAY},,Bun,5`], units: 5 },
   { sales: Array(2).fill(`${DAY},,Bun,1`), totals: [`${DAY},,Bun,5`], units: 5 },
   { sales: [`${DAY},08:00,Bun,3`], totals: [`${DAY},,Bun,3`, `${DAY},09:00,Tart,1`], units: 3 },
+  {
+    sales: [`${DAY},08:00,Bun,4`, `${DAY},09:00,Bun,6`],
+    totals: [`${DAY},,Bun,8`, `${DAY},,Bun,2`],
+    units: 10,
+  },
   { sales: [`${DAY},08:00,Bun,4`, `${DAY},17:00,Bun,-1`], totals: [`${DAY},,Bun,4`], units: 3 },
 ])("a total and its single sales count once, in either order: $sales", async (each) => {
   const { make, db, bring } = await importer();

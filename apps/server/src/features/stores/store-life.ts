@@ -23,7 +23,7 @@ export async function changePlan({ db }: Services, store: Store, plan: Plan): Pr
   await db.updateTable("stores").set({ plan }).where("id", "=", store.id).execute();
 }
 
-/** Its people keep their accounts, which they can now delete themselves. */
+/** Its people can now delete their accounts. One with no other store goes with its last session. */
 export function eraseStore(services: Services, store: Store): Promise<void> {
   return atomically(services, async ({ db, config }) => {
     await db.deleteFrom("stores").where("id", "=", store.id).execute();

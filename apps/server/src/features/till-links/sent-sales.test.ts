@@ -104,3 +104,10 @@ test("two keys' sales add up, and each corrects and replaces only its own", asyn
   await send(total(10));
   expect(await sales()).toEqual(["2027-03-09 Tart: 14"]);
 });
+
+test("long receipt numbers tell sales apart to their last digit", async () => {
+  const { send, sales } = await keyed();
+  await send({ ...BUN, receipt: "2027030100000019" });
+  await send({ ...BUN, receipt: "2027030100000020" });
+  expect(await sales()).toEqual(["2027-03-09 Bun: 2 for 240"]);
+});

@@ -18,3 +18,17 @@ test("codes, sessions and mail are pruned once they are old, and not before", as
   expect(await keptAfter(3)).toEqual(["sessions", "outbox"]);
   expect(await keptAfter(90)).toEqual([]);
 });
+
+test("an account goes once its person has no store and no session left", async () => {
+  const { make, request, db, clock, tick, cli } = await setup();
+  const [closing, staying] = [await make.store(), await make.store()];
+  const removed = await make.member(staying, "manager");
+  await request("DELETE", `/stores/${staying.id}/staff/${removed.id}`, staying.owner.token);
+  await cli("store", "erase", closing.id, "--confirm", closing.name);
+  const users = () => db.selectFrom("users").select("email").execute();
+  await tick();
+  expect(await users()).toHaveLength(3);
+  clock.advance(400 * DAY);
+  await tick();
+  expect(await users()).toEqual([{ email: staying.owner.email }]);
+});

@@ -35,8 +35,8 @@ export interface Sale {
   revenue: Money | null;
   receipt: number;
   teller: Teller;
-  /** It stands for all of that item's sales on the day. */
-  isTotal: boolean;
+  /** How finely its import tells of that item on that day. A total stands for all of its sales. */
+  detail: "timed" | "untimed" | "total";
 }
 
 export function salesOf(lines: DayLines, teller: Teller): Sale[] {
@@ -47,7 +47,7 @@ export function salesOf(lines: DayLines, teller: Teller): Sale[] {
     revenue: lines.revenues[index] ?? null,
     receipt: lines.receipts[index] ?? NO_RECEIPT,
     teller,
-    isTotal: false,
+    detail: "timed",
   }));
 }
 

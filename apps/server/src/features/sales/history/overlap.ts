@@ -26,7 +26,7 @@ export function mergeDay(accounts: Account[], part: (sale: Sale) => boolean = ()
     const sales = salesOf(account.lines, account).filter(part);
     return sales.length > 0 ? { ...account, sales } : [];
   });
-  const [oldest = [], ...later] = standing(told).map(({ sales }) => markTotals(sales));
+  const [oldest = [], ...later] = standing(told).map(({ sales }) => markDetail(sales));
   if (later.length === 0) return oldest;
 
   const byMoment = Map.groupBy(oldest, momentKey);
@@ -41,30 +41,40 @@ export function mergeDay(accounts: Account[], part: (sale: Sale) => boolean = ()
   return [...byMoment.values()].flat();
 }
 
-/** Where one import gives an item's total and others its single sales, the fuller counts. */
+/** Where imports tell of one item in different detail, their sales cannot be matched: the fuller counts. */
 export function withoutDoubles(sales: Sale[]): Sale[] {
-  if (!sales.some(({ isTotal }) => isTotal)) return sales;
+  if (sales.every(({ detail }) => detail === "timed")) return sales;
+  // Before refunds, which may have come after a total was taken.
+  const sold = (some: Sale[]) => some.reduce((sum, { quantity }) => sum + Math.max(quantity, 0), 0);
+  const byTill = (some: Sale[]) =>
+    Map.groupBy(some, ({ teller }) => `${teller.till} ${teller.keyName}`).values();
+
   return [...Map.groupBy(sales, (sale) => sale.tillItemId).values()].flatMap((ofItem) => {
-    let singles = ofItem.filter(({ isTotal }) => !isTotal);
-    const totals = ofItem.filter(({ isTotal, teller, quantity }) => {
-      if (!isTotal) return false;
-      const isRival = (sale: Sale): boolean => mayBeOneTill(sale.teller, teller);
-      // Before refunds, which may have come after the total was taken.
-      const sold = singles.filter(isRival).reduce((sum, one) => sum + Math.max(one.quantity, 0), 0);
-      if (quantity <= sold) return false;
-      singles = singles.filter((sale) => !isRival(sale));
-      return true;
-    });
-    return singles.concat(totals);
+    const { timed = [], untimed = [], total = [] } = Object.groupBy(ofItem, (sale) => sale.detail);
+    let kept = timed;
+    for (const coarser of [...byTill(untimed), ...byTill(total)]) {
+      const { rivals = [], others = [] } = Object.groupBy(kept, (sale) => {
+        return coarser[0] && mayDouble(coarser[0], sale) ? "rivals" : "others";
+      });
+      if (rivals.length === 0 || sold(coarser) > sold(rivals)) kept = others.concat(coarser);
+    }
+    return kept;
   });
 }
 
+function mayDouble(a: Sale, b: Sale): boolean {
+  return a.detail !== b.detail && mayBeOneTill(a.teller, b.teller);
+}
+
 /** An item's only line is its total for the day if it has neither a time nor a receipt. */
-function markTotals(sales: Sale[]): Sale[] {
+function markDetail(sales: Sale[]): Sale[] {
   if (sales.every(({ seconds }) => seconds !== NO_TIME)) return sales;
-  for (const [sale, another] of Map.groupBy(sales, ({ tillItemId }) => tillItemId).values()) {
-    if (!sale || another) continue;
-    sale.isTotal = sale.seconds === NO_TIME && sale.receipt === NO_RECEIPT && sale.quantity >= 0;
+  for (const ofItem of Map.groupBy(sales, ({ tillItemId }) => tillItemId).values()) {
+    if (ofItem.some(({ seconds }) => seconds !== NO_TIME)) continue;
+    for (const sale of ofItem) {
+      const isTotal = ofItem.length === 1 && sale.receipt === NO_RECEIPT && sale.quantity >= 0;
+      sale.detail = isTotal ? "total" : "untimed";
+    }
   }
   return sales;
 }
@@ -92,6 +102,8 @@ function standing<Told extends Account>(accounts: Told[]): Told[] {
 }
 
 /** A total has a key of its own, since only another total can correct it. */
-function momentKey({ tillItemId, seconds, isTotal }: Sale): number {
-  return isTotal ? -tillItemId : tillItemId * MINUTES_AND_UNTIMED + Math.floor(seconds / 60) + 1;
+function momentKey({ tillItemId, seconds, detail }: Sale): number {
+  return detail === "total"
+    ? -tillItemId
+    : tillItemId * MINUTES_AND_UNTIMED + Math.floor(seconds / 60) + 1;
 }

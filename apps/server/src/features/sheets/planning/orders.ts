@@ -1,5 +1,6 @@
 import type { Day, DayRange } from "@daybake/core/days";
 import { type RawBuilder, sql } from "kysely";
+import { daySeries } from "../../../platform/database/day-series.ts";
 import type { Services } from "../../../platform/services.ts";
 
 export interface OrderDue {
@@ -11,12 +12,10 @@ export interface OrderDue {
 }
 
 /** A row for each line of an order and each day of `range` on which it is due. */
-function linesDue(storeId: string, { from, to }: DayRange): RawBuilder<unknown> {
+function linesDue(storeId: string, range: DayRange): RawBuilder<unknown> {
   return sql`
     select date, order_id, customer, through_till, product_id, quantity
-    from (
-      select ${from}::date + n as date from generate_series(0, ${to}::date - ${from}::date) n
-    ) days, orders join order_lines on order_id = orders.id
+    from (${daySeries(range)}) days, orders join order_lines on order_id = orders.id
     where store_id = ${storeId}
       and date between first_date and coalesce(last_date, date)
       and extract(dow from date) = any(weekdays)`;

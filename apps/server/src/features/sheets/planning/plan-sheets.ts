@@ -92,6 +92,16 @@ export async function planSheets(
   const stock = await carriedStock(services, store.id, range, willOpen);
   const orders = Map.groupBy(await ordersDue(services, store.id, range), (order) => order.date);
 
+  // A closing count reports a day before its till does.
+  const lastTillDay = await services.db
+    .selectFrom("dailySales")
+    .select("date")
+    .where("storeId", "=", store.id)
+    .where("date", "<", range.from)
+    .orderBy("date", "desc")
+    .limit(1)
+    .executeTakeFirst();
+
   const plans = await planWithStock(input, range, stock);
   return plans.map((plan) => {
     const date = plan.day;
@@ -101,7 +111,7 @@ export async function planSheets(
     const due = orders.get(date) ?? [];
     const told = [
       { openShare, hints, events, schoolHoliday, due, stance: store.stance },
-      input.lastReported,
+      [input.lastReported, lastTillDay],
       input.products.map((product) => [product, stock.get(product.id)?.get(date)?.carriedIn]),
     ];
     return {

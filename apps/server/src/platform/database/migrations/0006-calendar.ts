@@ -43,6 +43,7 @@ create table local_events (
   title text not null,
   kind text not null check (kind in ('event', 'holiday', 'school_holiday')),
   effect text not null check (effect in ('busier', 'slower')),
+  uid text,
   unique (store_id, date, title)
 );
 

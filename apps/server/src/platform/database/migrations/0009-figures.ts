@@ -19,6 +19,7 @@ create table product_days (
   date date not null,
   product_id uuid not null,
   sold real not null check (sold >= 0),
+  by_till boolean not null default true,
   sold_out boolean not null default false,
   sold_out_minute smallint,
   made integer,

@@ -35,6 +35,8 @@ export interface CalendarTables {
     title: string;
     kind: "event" | "holiday" | "school_holiday";
     effect: "busier" | "slower";
+    /** A digest of its id in the calendar file that it came from. */
+    uid: string | null;
   };
   dayNotes: {
     id: Generated<string>;

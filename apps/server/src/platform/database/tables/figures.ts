@@ -25,6 +25,8 @@ export interface FigureTables {
     date: Day;
     productId: string;
     sold: number;
+    /** Whether `sold` is the till's word, and not a closing count's. */
+    byTill: Generated<boolean>;
     soldOut: Generated<boolean>;
     /** From the trading day's midnight. */
     soldOutMinute: number | null;
