@@ -159,6 +159,7 @@ test("events come from a form and a file, and a closed day can be opened", async
   await page.getByLabel("Closing time").fill("13:00");
   await button(page, "Save").click();
   await expect(page.getByText("Open 08:00–13:00")).toBeVisible();
+  await expect(page).toHaveURL(/\/days\//);
 
   await page.goto("/app/events");
   await button(page, "Import a calendar file").click();

@@ -19,6 +19,7 @@ const PRICE = { Croissant: 2, Baguette: 1.5, Espresso: 3 };
 const COST = { Croissant: 0.6, Baguette: 0.4 };
 const MADE_HERE = Object.keys(COST);
 const ORDERED = 15;
+const FORMS = /\/(menu\/edit|hours|orders\/new|closure|hint)\b/;
 
 const euros = (amount) => `€${Math.round(amount).toLocaleString("en")}`;
 const sum = (list, of) => list.reduce((total, each) => total + of(each), 0);
@@ -44,8 +45,11 @@ test("a new store lives its first week, and Insights adds up", async ({
   const step = (name) => page.getByRole("button", { name }).click();
   const open = (path) => page.goto(`/app${path}`);
   const save = async (toast) => {
+    await expect(page).toHaveURL(FORMS);
     await button(page, "Save").click();
     await expect(page.getByText(toast)).toBeVisible();
+    // Its going back would otherwise overtake the next address that is opened.
+    await expect(page).not.toHaveURL(FORMS);
   };
 
   async function bringIn(days) {

@@ -281,6 +281,7 @@ test("a line raised after its check-off says what is still to bake, and a count 
   await button(page, "Save count").click();
   await button(page, "Save as it is").click();
   await expect.poll(() => recordOf(daybake, croissant)).toMatchObject({ made: 36, discarded: 500 });
+  await expect(page).toHaveURL(/\/kitchen$/);
 
   daybake.clock.advance(24 * HOUR);
   await page.reload();
