@@ -30,6 +30,7 @@ interface Case extends Losses {
   otherSetting: string | undefined;
 }
 
+/** Not for an item that loses most to leftovers: at full price, missed sales always ask for more. */
 function adviceOnSetting(store: Store, { product, quantity, demand }: ReplayedItem) {
   const lost = (stance: Stance) => valueOf(outcomesOf(product, quantity[stance], demand)).moneyLost;
   const best = STANCES.reduce((a, b) => (lost(b) < lost(a) ? b : a));
@@ -38,7 +39,7 @@ function adviceOnSetting(store: Store, { product, quantity, demand }: ReplayedIt
   return `Set to “${STANCE_NAMES[best]}”, it would have lost ${percent}% less.`;
 }
 
-function adviceOnLeftovers({ product, sold, days, strayed, otherSetting }: Case): string {
+function adviceOnLeftovers({ product, sold, days, strayed }: Case): string {
   const { minimum, batchSize, cost } = product;
   const usually = Math.round(sold / days);
   if (strayed > STRAYING_SHARE * sold) return "More is made than Daybake plans. Keep to the sheet.";
@@ -47,7 +48,7 @@ function adviceOnLeftovers({ product, sold, days, strayed, otherSetting }: Case)
     return `It sells about ${usually} a day in batches of ${batchSize}. Try a smaller batch.`;
   }
   if (cost === null) return "Enter its cost, so that Daybake can weigh its leftovers.";
-  return otherSetting ?? "Sell what is left at a discount in the last hour.";
+  return "Sell what is left at a discount in the last hour.";
 }
 
 function adviceOnSellOuts(item: Case): string {

@@ -1,4 +1,5 @@
 import * as fc from "fast-check";
+import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { putSheet } from "../../testing/kitchen.ts";
 import { setup } from "../../testing/setup.ts";
@@ -99,9 +100,19 @@ test("a store with under a week of sales has no scorecard", async () => {
   expect((await call("GET", "/stance")).body).toEqual({ stance: "balanced", past: null });
 });
 
-test("a setting is advised only where the replay loses less with it", async () => {
-  const { call, store } = await bakery(SWINGING, 10);
+test("more is advised only for what sells out, and where the replay loses less with it", async () => {
+  const { call, store, daybake } = await bakery(SWINGING, 10);
   const scorecard = async () => (await call("GET", "/scorecard")).body.scorecard;
+  expect((await scorecard()).losers[0].advice).toMatch(/^Sell what is left/);
+
+  const soldOutAt = sql`(date + time '11:00') at time zone 'Europe/Paris'`;
+  await daybake.db
+    .updateTable("kitchenDays")
+    .set({ soldOutAt })
+    .where("date", ">", "2027-03-01")
+    .execute();
+  await daybake.db.updateTable("kitchenDays").set({ discarded: 0 }).execute();
+  await storeChanged(daybake.services, store.id, ALL_HISTORY);
   const before = await scorecard();
   const [, percent] = /“Fewer sell-outs”, it would have lost (\d+)% less/.exec(
     before.losers[0].advice,
@@ -114,5 +125,5 @@ test("a setting is advised only where the replay loses less with it", async () =
   const after = await scorecard();
   const share = after.average.daybake.moneyLost / before.average.daybake.moneyLost;
   expect(Math.round(100 * (1 - share))).toBe(Number(percent));
-  expect(after.losers[0].advice).toBe("Sell what is left at a discount in the last hour.");
+  expect(after.losers[0].advice).toMatch(/^Hold dough back/);
 });
