@@ -1,50 +1,9 @@
-import { HOUR, MINUTE } from "../apps/server/src/platform/clock.ts";
+import { HOUR } from "../apps/server/src/platform/clock.ts";
 import { putSales, putSheet } from "../apps/server/src/testing/kitchen.ts";
 import { asOwner } from "../apps/server/src/testing/trade.ts";
 import { button, expect, expectAccessible, screenshots, test } from "./harness/index.ts";
 import { enterPairingCode, pairTablet, sheetLine } from "./harness/kitchen.ts";
-import { readyForOffline } from "./harness/offline.ts";
-
-const TODAY = "2027-03-10";
-const TOMORROW = "2027-03-11";
-
-async function bakery(daybake) {
-  const { make, clock } = daybake;
-  const store = await make.store({ name: "Corner Bakery" });
-  const menu = [
-    { name: "Croissant", batchSize: 12, batchName: "tray" },
-    { name: "Pain au chocolat with toasted almonds", batchSize: 10, batchName: "tray" },
-    { name: "Baguette", section: "Bread" },
-    { name: "Sourdough", section: "Bread", shelfLifeDays: 2, batchSize: 6 },
-  ];
-  const products = [];
-  for (const [position, values] of menu.entries()) {
-    products.push(await make.product(store, { position, ...values }));
-  }
-  const [croissant, pain, baguette, sourdough] = products;
-  await putSheet(daybake, { storeId: store.id, date: TODAY }, [
-    croissant,
-    [pain, { quantity: 20, changedAt: clock.now() }],
-    [baguette, { quantity: 180 }],
-    [baguette, { quantity: 15, kind: "order" }],
-    [sourdough, { quantity: 18 }],
-  ]);
-  await putSheet(daybake, { storeId: store.id, date: TOMORROW, status: "pending" }, [
-    [croissant, { quantity: 48 }],
-  ]);
-  return { store, croissant, baguette, sourdough };
-}
-
-const soldOut = (page, name) => page.getByRole("switch", { name: `Sold out: ${name}` });
-const allSent = (page) => expect(page.getByText("All changes sent").last()).toBeVisible();
-
-function recordOf({ db }, product, date = TODAY) {
-  return db
-    .selectFrom("kitchenDays")
-    .selectAll()
-    .where((eb) => eb.and({ productId: product.id, date }))
-    .executeTakeFirst();
-}
+import { allSent, bakery, recordOf, soldOut, TODAY } from "./kitchen-bakery.ts";
 
 test("an owner pairs a tablet, which then opens in the kitchen until it is revoked", async ({
   page,
@@ -148,112 +107,6 @@ test("the crew works through a day, from the first bake to the closing count", a
   await button(page, "Tomorrow").click();
   await expect(page.getByText("4 trays,")).toBeVisible();
   await screenshots(page, "kitchen-tomorrow");
-});
-
-test("offline changes outlast a reload, and arrive once with their own times", async ({
-  page,
-  context,
-  daybake,
-}) => {
-  const { store, croissant } = await bakery(daybake);
-  await page.clock.install({ time: "2001-01-01T00:00:00Z" });
-  await pairTablet(page, daybake, store);
-  await readyForOffline(page, "lines");
-
-  await context.setOffline(true);
-  // Offline emulation can let a request through just after a reload, so the outage is real too.
-  await daybake.stopListening();
-  await page.clock.fastForward(HOUR);
-  await sheetLine(page, "Croissant").click();
-  await soldOut(page, "Croissant").click();
-  await page.reload();
-  await expect(page.getByText("2 changes waiting")).toBeVisible();
-  await expect(sheetLine(page, "Croissant")).toBeChecked();
-  await screenshots(page, "kitchen-offline");
-  expect(await recordOf(daybake, croissant)).toBeUndefined();
-
-  // The first answer is lost on its way back, so the tablet sends the same queue again.
-  daybake.clock.advance(5 * HOUR);
-  await page.route("**/kitchen/events", (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
-  await daybake.listenAgain();
-  await context.setOffline(false);
-  await allSent(page);
-  expect(await daybake.db.selectFrom("kitchenEvents").select("id").execute()).toHaveLength(2);
-  const { soldOutAt } = await recordOf(daybake, croissant);
-  expect(soldOutAt.toISOString()).toMatch(/^2027-03-10T09:0/);
-});
-
-test("two tablets agree once both are back online", async ({ page, context, browser, daybake }) => {
-  const { store } = await bakery(daybake);
-  await using device = await browser.newContext();
-  const other = await device.newPage();
-  for (const tablet of [page, other]) {
-    await tablet.clock.install();
-    await pairTablet(tablet, daybake, store);
-  }
-  await context.setOffline(true);
-  await sheetLine(page, "Croissant").click();
-  await sheetLine(page, "Sourdough").click();
-
-  daybake.clock.advance(10 * MINUTE);
-  await other.clock.fastForward(10 * MINUTE);
-  await soldOut(other, "Baguette").click();
-  await sheetLine(other, "Croissant").click();
-  await sheetLine(other, "Croissant").click();
-  await allSent(other);
-  await context.setOffline(false);
-  await allSent(page);
-
-  for (const tablet of [page, other]) {
-    await tablet.clock.fastForward(20_000);
-    await expect(soldOut(tablet, "Baguette")).toBeChecked();
-    await expect(sheetLine(tablet, "Sourdough")).toBeChecked();
-    await expect(sheetLine(tablet, "Croissant")).not.toBeChecked();
-  }
-});
-
-test("an offline tablet moves to the new day, and a late count stays with its own", async ({
-  page,
-  context,
-  daybake,
-}) => {
-  const { store, baguette } = await bakery(daybake);
-  await page.clock.install();
-  await pairTablet(page, daybake, store);
-  await context.setOffline(true);
-
-  await page.clock.fastForward(16 * HOUR);
-  await button(page, "Closing count").click();
-  await page.getByRole("textbox", { name: "Thrown away: Baguette" }).fill("7");
-  await page.clock.fastForward(3 * HOUR);
-  await button(page, "Save count").click();
-  await expect(page.getByRole("heading", { name: /Thursday,? 11 March/ })).toBeVisible();
-  await expect(page.getByText("This is the draft")).toBeVisible();
-  await expect(sheetLine(page, "Croissant")).toHaveAccessibleName("Croissant, 4 trays, 48 pcs");
-
-  daybake.clock.advance(19 * HOUR);
-  await context.setOffline(false);
-  await expect.poll(() => recordOf(daybake, baguette)).toMatchObject({ discarded: 7 });
-});
-
-test("a change that the server refuses is shown, and holds up no other", async ({
-  page,
-  daybake,
-}) => {
-  const { store, croissant, baguette } = await bakery(daybake);
-  await page.clock.install();
-  await pairTablet(page, daybake, store);
-  await page.clock.pauseAt(Date.now() + 10_000);
-  await daybake.db.deleteFrom("products").where("id", "=", croissant.id).execute();
-  await soldOut(page, "Croissant").click();
-  await soldOut(page, "Baguette").click();
-  await page.clock.resume();
-  await expect(page.getByRole("alert")).toContainText("1 change could not be saved");
-  await expect.poll(() => recordOf(daybake, baguette)).toBeDefined();
-  await button(page, "Dismiss").click();
-  await expect(page.getByRole("alert")).toBeHidden();
 });
 
 test("a line raised after its check-off says what is still to bake, and a count can be corrected", async ({
