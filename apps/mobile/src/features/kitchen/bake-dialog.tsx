@@ -9,6 +9,7 @@ import { Row } from "@/ui/row";
 import { Section } from "@/ui/section";
 import { Stepper } from "@/ui/stepper";
 import type { Line } from "./kitchen-view";
+import { isChecked } from "./line-row";
 import { useKitchen, type WorkDay } from "./use-kitchen";
 
 interface BakeDialogProps {
@@ -37,14 +38,14 @@ export function BakeDialog({ day, line, onClose }: BakeDialogProps): ReactNode {
     on: true,
     units: line.quantity,
   } as const;
-  const isChecked = record.checkedAt.walk_in !== null;
+  const checked = isChecked(day, line);
 
   function saveMade(): void {
-    finish({ type: "made", productId, units: made }, ...(isChecked ? [] : [check]));
+    finish({ type: "made", productId, units: made }, ...(checked ? [] : [check]));
   }
 
   function backToSheet(): void {
-    finish({ type: "made", productId, units: null }, ...(isChecked ? [check] : []));
+    finish({ type: "made", productId, units: null }, ...(checked ? [check] : []));
   }
 
   return (

@@ -2,6 +2,7 @@ import type { Count, Shelf } from "@daybake/core/closing-count";
 import { MAX_UNITS } from "@daybake/core/kitchen-events";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { joined } from "@/ui/format";
 import { Column, Inline } from "@/ui/layout";
 import { Rule } from "@/ui/rule";
 import { Stepper } from "@/ui/stepper";
@@ -13,13 +14,12 @@ import { useIsNarrow } from "./section-list";
 const STEPPER_WIDTH = 240;
 
 function storyOf({ made, carriedIn, sold, soldOut }: Shelf): string {
-  const parts = [
+  return joined(
     `Made ${made}`,
-    carriedIn > 0 ? `${carriedIn} kept from before` : "",
-    sold === null ? "" : `sold ${Math.round(sold)}`,
-    soldOut ? "sold out" : "",
-  ];
-  return parts.filter(Boolean).join(" · ");
+    carriedIn > 0 && `${carriedIn} kept from before`,
+    sold !== null && `sold ${Math.round(sold)}`,
+    soldOut && "sold out",
+  );
 }
 
 interface CountRowProps {

@@ -29,13 +29,11 @@ export function productOptions(
   products: Product[],
   ...chosen: (string | null | undefined)[]
 ): Option<string>[] {
-  return products
-    .filter(({ id, retired }) => !retired || chosen.includes(id))
-    .map(({ id, name, section, retired }) => ({
-      value: id,
-      label: name,
-      detail: retired ? "Retired" : section,
-    }));
+  return products.filter(({ id, retired }) => !retired || chosen.includes(id)).map(productOption);
+}
+
+export function productOption({ id, name, section, retired }: Product): Option<string> {
+  return { value: id, label: name, detail: retired ? "Retired" : section };
 }
 
 export function sectionsOf(products: Product[]): string[] {

@@ -19,7 +19,7 @@ import { Empty } from "@/ui/states";
 import { Text } from "@/ui/text";
 import {
   type Product,
-  productOptions,
+  productOption,
   type TillItem,
   useConfirmMenu,
   useMakeProductOf,
@@ -132,7 +132,7 @@ function MatchDialog({ item, products, onClose }: MatchDialogProps): ReactNode {
           name="productId"
           label="Counts as"
           hint="Its past sales move with it. A product that is left with no till item retires."
-          options={[notMade, ...productOptions(products, ...products.map(({ id }) => id))]}
+          options={[notMade, ...products.map(productOption)]}
         />
         {productId && (
           <NumberField

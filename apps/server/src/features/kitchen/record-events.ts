@@ -54,8 +54,10 @@ function recordsOf(days: Days) {
   });
 }
 
-async function writeChecks({ db }: Services, storeId: string, days: Days): Promise<void> {
-  const rows = recordsOf(days).flatMap(({ date, product, checkedAt }) => {
+type Records = ReturnType<typeof recordsOf>;
+
+async function writeChecks({ db }: Services, storeId: string, records: Records): Promise<void> {
+  const rows = records.flatMap(({ date, product, checkedAt }) => {
     return LINE_KINDS.map((kind) => ({ date, product, kind, at: dateOf(checkedAt[kind]) }));
   });
   await sql`
@@ -67,8 +69,8 @@ async function writeChecks({ db }: Services, storeId: string, days: Days): Promi
       and checked_at is distinct from checks.at`.execute(db);
 }
 
-async function writeStock({ db }: Services, storeId: string, days: Days): Promise<void> {
-  const rows = recordsOf(days).map(({ date, product, made, extraMade, soldOutAt, count }) => {
+async function writeStock({ db }: Services, storeId: string, records: Records): Promise<void> {
+  const rows = records.map(({ date, product, made, extraMade, soldOutAt, count }) => {
     return { date, product, made, extra: extraMade, at: dateOf(soldOutAt), ...count };
   });
   await sql`
@@ -83,8 +85,8 @@ async function writeStock({ db }: Services, storeId: string, days: Days): Promis
 }
 
 /** Nearly every check-off only confirms the sheet, and then nothing need be planned again. */
-async function firstDayOffSheet({ db }: Services, storeId: string, days: Days) {
-  const rows = recordsOf(days).map(({ date, product, made }) => ({ date, product, made }));
+async function firstDayOffSheet({ db }: Services, storeId: string, records: Records) {
+  const rows = records.map(({ date, product, made }) => ({ date, product, made }));
   const { rows: found } = await sql<{ date: Day | null }>`
     select min(date) as date
     from jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb)
@@ -95,6 +97,24 @@ async function firstDayOffSheet({ db }: Services, storeId: string, days: Days) {
         and kind = 'walk_in' and changed_at is null and quantity = coalesce(made, quantity)
     )`.execute(db);
   return found[0]?.date;
+}
+
+/** A walk-in line's check-off also says what was made. */
+async function recordChecks(
+  services: Services,
+  storeId: string,
+  checks: KitchenEvent[],
+): Promise<void> {
+  const records = recordsOf(await foldSubjects(services, storeId, checks));
+  await writeChecks(services, storeId, records);
+
+  const walkIn = checks.filter((event) => event.type === "check" && event.kind === "walk_in");
+  if (walkIn.length === 0) return;
+  const subjects = new Set(walkIn.map((event) => `${event.date} ${subjectId(event)}`));
+  const baked = records.filter(({ date, product }) => subjects.has(`${date} ${product}`));
+  await writeStock(services, storeId, baked);
+  const since = await firstDayOffSheet(services, storeId, baked);
+  if (since) await storeChanged(services, storeId, since);
 }
 
 async function writeNotes(
@@ -139,18 +159,11 @@ export function recordEvents(
     });
     const fold = (some: KitchenEvent[]): Promise<Days> => foldSubjects(services, storeId, some);
 
-    if (check) await writeChecks(services, storeId, await fold(check));
-    const baked = check?.filter((event) => event.type === "check" && event.kind === "walk_in");
-    if (baked?.length) {
-      const days = await fold(baked);
-      await writeStock(services, storeId, days);
-      const since = await firstDayOffSheet(services, storeId, days);
-      if (since) await storeChanged(services, storeId, since);
-    }
+    if (check) await recordChecks(services, storeId, check);
     if (note) await writeNotes(services, storeId, await fold(note), author);
     if (stock) {
       const days = await fold(stock);
-      await writeStock(services, storeId, days);
+      await writeStock(services, storeId, recordsOf(days));
       await storeChanged(services, storeId, [...days.keys()].toSorted()[0]);
     }
   });
@@ -164,6 +177,6 @@ export function restoreChecks(
 ): Promise<void> {
   return atomically(outer, async (services) => {
     await takeTurn(services.db, `kitchen ${storeId}`);
-    await writeChecks(services, storeId, await foldSubjects(services, storeId, events));
+    await writeChecks(services, storeId, recordsOf(await foldSubjects(services, storeId, events)));
   });
 }

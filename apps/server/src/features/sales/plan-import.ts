@@ -95,10 +95,8 @@ export async function planImport(
       chunk.map(({ date }) => date),
     );
     for (const { date, lines } of chunk) {
-      const [earlier, added] = [
-        accounts.get(date) ?? [],
-        { ...teller, lines: lines(), isWhole: false },
-      ];
+      const earlier = accounts.get(date) ?? [];
+      const added = { ...teller, lines: lines(), isWhole: false };
       const [had, has] = [salesIn(earlier), salesIn([...earlier, added])];
       const count = added.lines.seconds.length;
       summary.overlappingDays += Math.sign(had.length);

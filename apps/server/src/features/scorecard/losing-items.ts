@@ -1,5 +1,5 @@
 import type { Money } from "@daybake/core/money";
-import { type Stance, STANCE_NAMES, STANCES } from "@daybake/core/stances";
+import { STANCE_NAMES, STANCES } from "@daybake/core/stances";
 import { sql } from "kysely";
 import type { Product } from "../../platform/database/tables/menu.ts";
 import type { Store } from "../../platform/database/tables/stores.ts";
@@ -27,15 +27,18 @@ interface Case extends Losses {
   product: Product;
   /** Units made beyond Daybake's plan, or short of it. */
   strayed: number;
-  otherSetting: string | undefined;
 }
 
 /** Not for an item that loses most to leftovers: at full price, missed sales always ask for more. */
 function adviceOnSetting(store: Store, { product, quantity, demand }: ReplayedItem) {
-  const lost = (stance: Stance) => valueOf(outcomesOf(product, quantity[stance], demand)).moneyLost;
-  const best = STANCES.reduce((a, b) => (lost(b) < lost(a) ? b : a));
-  const percent = Math.round(100 * (1 - lost(best) / lost(product.stance ?? store.stance)));
-  if (!(percent >= WORTHWHILE_PERCENT)) return undefined;
+  const lost = STANCES.map(
+    (stance) => valueOf(outcomesOf(product, quantity[stance], demand)).moneyLost,
+  );
+  const least = Math.min(...lost);
+  const best = STANCES[lost.indexOf(least)];
+  const now = lost[STANCES.indexOf(product.stance ?? store.stance)] ?? NaN;
+  const percent = Math.round(100 * (1 - least / now));
+  if (!best || !(percent >= WORTHWHILE_PERCENT)) return undefined;
   return `Set to “${STANCE_NAMES[best]}”, it would have lost ${percent}% less.`;
 }
 
@@ -51,8 +54,8 @@ function adviceOnLeftovers({ product, sold, days, strayed }: Case): string {
   return "Sell what is left at a discount in the last hour.";
 }
 
-function adviceOnSellOuts(item: Case): string {
-  const { sold, strayed, sellOuts, counted, otherSetting } = item;
+function adviceOnSellOuts(item: Case, otherSetting: string | undefined): string {
+  const { sold, strayed, sellOuts, counted } = item;
   // Sell-outs show in the till's times, but leftovers do not, so this is half of the story.
   if (!counted)
     return `It sold out on ${sellOuts} of ${item.days} days. Follow the sheet, which allows for that.`;
@@ -89,9 +92,11 @@ export async function losingItems(
     const { id, product } = item;
     const { leftoverCost, missedSales } = losses;
     const strayed = changesOf.get(id)?.reduce((sum, { made, planned }) => sum + made - planned, 0);
-    const advise = leftoverCost > missedSales ? adviceOnLeftovers : adviceOnSellOuts;
-    const otherSetting = adviceOnSetting(store, item);
-    const advice = advise({ ...losses, product, strayed: strayed ?? 0, otherSetting });
+    const ofItem = { ...losses, product, strayed: strayed ?? 0 };
+    const advice =
+      leftoverCost > missedSales
+        ? adviceOnLeftovers(ofItem)
+        : adviceOnSellOuts(ofItem, adviceOnSetting(store, item));
     return { id, name: product.name, leftoverCost, missedSales, moneyLost, advice };
   });
 }
